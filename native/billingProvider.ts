@@ -1,0 +1,115 @@
+import NativeStoreBilling, {
+  type StoreErrorCode,
+  type StorePurchase,
+} from '../modules/store-billing/NativeStoreBilling';
+import type {
+  BillingProvider,
+  PurchaseResult,
+  StoreTransaction,
+} from '../services/BillingProvider';
+
+const REACHABILITY_PRODUCT_ID = 'remove_ads';
+
+const hasErrorCode = (error: unknown, code: StoreErrorCode) =>
+  error instanceof Error && 'code' in error && error.code === code;
+
+const isOwned = (purchase: StorePurchase) => purchase.state === 'purchased';
+
+const convertPurchase = (purchase: StorePurchase): StoreTransaction => ({
+  productId: purchase.productId,
+  transactionId: purchase.transactionId,
+  purchasedAt: new Date(purchase.purchaseTimeMs).toISOString(),
+});
+
+// Google Play refunds a purchase that stays unacknowledged for three days, and
+// StoreKit redelivers an unfinished transaction on each launch.
+const finishIfSettled = (purchase: StorePurchase) => {
+  const isSettled = isOwned(purchase) || purchase.state === 'revoked';
+  if (isSettled && !purchase.isAcknowledged) {
+    NativeStoreBilling.finishPurchase(purchase.transactionId).catch(() => {
+      // The acknowledgement failed. The user has paid, so ownership stands and
+      // the next `loadPurchases` retries.
+    });
+  }
+};
+
+const loadPurchases = async () => {
+  const purchases = await NativeStoreBilling.getPurchases();
+  purchases.forEach(finishIfSettled);
+  return purchases;
+};
+
+const checkOwned = async () => {
+  const ownedPurchases = (await loadPurchases()).filter(isOwned);
+  if (ownedPurchases.length === 0) {
+    // Offline, an empty cache looks like a refund. A price request needs the
+    // store, so it rejects in that case.
+    await NativeStoreBilling.fetchPrice(REACHABILITY_PRODUCT_ID);
+  }
+  return ownedPurchases.map(convertPurchase);
+};
+
+const getPurchaseResult = (purchase?: StorePurchase): PurchaseResult => {
+  switch (purchase?.state) {
+    case 'purchased':
+      return 'owned';
+    case 'pending':
+      return 'pending';
+    default:
+      return 'failed';
+  }
+};
+
+const purchaseProduct = async (productId: string): Promise<PurchaseResult> => {
+  try {
+    const purchase = await NativeStoreBilling.launchPurchase(productId);
+    finishIfSettled(purchase);
+    return getPurchaseResult(purchase);
+  } catch (error) {
+    if (hasErrorCode(error, 'alreadyOwned')) {
+      // Google Play also gives this code while the earlier purchase is pending.
+      const purchases = await loadPurchases();
+      return getPurchaseResult(
+        purchases.find(purchase => purchase.productId === productId),
+      );
+    }
+    if (hasErrorCode(error, 'deferred')) {
+      return 'pending';
+    }
+    if (hasErrorCode(error, 'cancelled')) {
+      return 'cancelled';
+    }
+    if (hasErrorCode(error, 'failed')) {
+      return 'failed';
+    }
+    throw error;
+  }
+};
+
+const restorePurchases = async () => {
+  try {
+    await NativeStoreBilling.syncPurchases();
+  } catch (error) {
+    if (!hasErrorCode(error, 'cancelled')) {
+      throw error;
+    }
+  }
+  return (await checkOwned()).map(transaction => transaction.productId);
+};
+
+export const billingProvider: BillingProvider = {
+  getProduct: async productId => ({
+    productId,
+    priceString: await NativeStoreBilling.fetchPrice(productId),
+  }),
+  purchase: purchaseProduct,
+  restore: restorePurchases,
+  checkOwned,
+  addOwnershipListener: listener => {
+    NativeStoreBilling.onPurchaseUpdated(purchase => {
+      finishIfSettled(purchase);
+      listener();
+    });
+    NativeStoreBilling.startPurchaseUpdates();
+  },
+};
