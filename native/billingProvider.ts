@@ -1,3 +1,4 @@
+import {AppState, Platform} from 'react-native';
 import NativeStoreBilling, {
   type StoreErrorCode,
   type StorePurchase,
@@ -90,11 +91,28 @@ const restorePurchases = async () => {
   try {
     await NativeStoreBilling.syncPurchases();
   } catch (error) {
+    // A cancelled sign-in still leaves the cached purchases to restore.
     if (!hasErrorCode(error, 'cancelled')) {
       throw error;
     }
   }
   return (await checkOwned()).map(transaction => transaction.productId);
+};
+
+const addOwnershipListener = (listener: () => void) => {
+  NativeStoreBilling.onPurchaseUpdated(purchase => {
+    finishIfSettled(purchase);
+    listener();
+  });
+  NativeStoreBilling.startPurchaseUpdates();
+  if (Platform.OS === 'android') {
+    // Google Play emits no refunds, and no approvals while it is disconnected.
+    AppState.addEventListener('change', appState => {
+      if (appState === 'active') {
+        listener();
+      }
+    });
+  }
 };
 
 export const billingProvider: BillingProvider = {
@@ -105,11 +123,5 @@ export const billingProvider: BillingProvider = {
   purchase: purchaseProduct,
   restore: restorePurchases,
   checkOwned,
-  addOwnershipListener: listener => {
-    NativeStoreBilling.onPurchaseUpdated(purchase => {
-      finishIfSettled(purchase);
-      listener();
-    });
-    NativeStoreBilling.startPurchaseUpdates();
-  },
+  addOwnershipListener,
 };

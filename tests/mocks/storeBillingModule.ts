@@ -77,11 +77,7 @@ export const storeBilling = {
   },
 };
 
-beforeEach(() => {
-  Object.assign(storeBilling, createInitialState());
-});
-
-export default {
+const createNativeMethods = () => ({
   fetchPrice: async productId => {
     assertProductAvailable(productId);
     return storeBilling.priceString;
@@ -109,16 +105,16 @@ export default {
   getPurchases: async () =>
     storeBilling.purchase ? [serializePurchase()] : [],
 
-  finishPurchase: async transactionId => {
+  finishPurchase: jest.fn(async transactionId => {
     if (isAndroid) {
       assertReachable();
     }
     if (transactionId === storeBilling.purchase?.transactionId) {
       storeBilling.isFinished = true;
     }
-  },
+  }),
 
-  syncPurchases: async () => {
+  syncPurchases: jest.fn(async () => {
     if (isAndroid) {
       return;
     }
@@ -126,7 +122,7 @@ export default {
     if (storeBilling.isSignInCancelled) {
       throw createStoreError('cancelled');
     }
-  },
+  }),
 
   startPurchaseUpdates: () => {
     storeBilling.hasStartedUpdates = true;
@@ -138,4 +134,13 @@ export default {
   onPurchaseUpdated: listener => {
     storeBilling.updateListeners.push(listener);
   },
-};
+});
+
+const storeBillingModule = createNativeMethods();
+
+beforeEach(() => {
+  Object.assign(storeBilling, createInitialState());
+  Object.assign(storeBillingModule, createNativeMethods());
+});
+
+export default storeBillingModule;
