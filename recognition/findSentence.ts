@@ -1,0 +1,68 @@
+import {findSentenceEnds} from './findSentenceEnds';
+import {startsWithLowercase} from './letterCase';
+import {removeTrailingPrice} from './prices';
+import {tokenizeText} from './tokenizeText';
+import type {Sentence, TextSpan} from './types';
+
+const MAX_HEADING_WORD_COUNT = 6;
+const MAX_MENU_ITEM_WORD_COUNT = 14;
+const ELLIPSIS_AT_START = /^(?:…|\. ?\.)/;
+const CLOSED_END = /[.…:]["'”’]?$/;
+
+const countWords = (text: string): number =>
+  tokenizeText(text).filter(({word}) => /\D/.test(word)).length;
+
+/** Headings, menu items and signs are complete without closing punctuation; prose is not. */
+const isProse = (paragraph: string, precedingText: string): boolean => {
+  const followsProse = findSentenceEnds(precedingText).includes(
+    precedingText.length,
+  );
+  return (
+    findSentenceEnds(paragraph).length > 0 ||
+    paragraph.includes('…') ||
+    countWords(paragraph) >
+      (followsProse ? MAX_HEADING_WORD_COUNT : MAX_MENU_ITEM_WORD_COUNT) ||
+    (precedingText === '' && startsWithLowercase(paragraph))
+  );
+};
+
+/**
+ * The sentence around `wordSpan` in `text` (a `PageText.text`), with an ellipsis on each
+ * side that the guide cut. Null when the word stands alone.
+ */
+export const findSentence = (
+  text: string,
+  wordSpan: TextSpan,
+): Sentence | null => {
+  const paragraphStart = text.lastIndexOf('\n', wordSpan.start) + 1;
+  const [paragraph] = text.slice(paragraphStart).split('\n', 1);
+  const wordStart = wordSpan.start - paragraphStart;
+  const wordEnd = wordSpan.end - paragraphStart;
+  const sentenceEnds = findSentenceEnds(paragraph);
+  const start = sentenceEnds.filter(offset => offset <= wordStart).pop();
+  const end = sentenceEnds.find(offset => offset >= wordEnd);
+
+  const textBefore = paragraph.slice(start, wordStart).trimStart();
+  const word = paragraph.slice(wordStart, wordEnd);
+  const textAfter = removeTrailingPrice(
+    paragraph.slice(wordEnd, end),
+  ).trimEnd();
+  const sentenceText = textBefore + word + textAfter;
+  if (countWords(sentenceText) < 2) {
+    return null;
+  }
+
+  const canBeCut = isProse(paragraph, text.slice(0, paragraphStart).trimEnd());
+  const isStartCut =
+    canBeCut &&
+    startsWithLowercase(sentenceText) &&
+    !ELLIPSIS_AT_START.test(sentenceText);
+  const isEndCut =
+    canBeCut && end === undefined && !CLOSED_END.test(sentenceText);
+  const prefix = isStartCut ? '…' : '';
+  const wordOffset = prefix.length + textBefore.length;
+  return {
+    text: prefix + sentenceText + (isEndCut ? '…' : ''),
+    wordSpan: {start: wordOffset, end: wordOffset + word.length},
+  };
+};

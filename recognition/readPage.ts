@@ -1,0 +1,22 @@
+import type {Dictionary} from '../dictionary/types';
+import {composePage} from './composePage';
+import {findTappedToken} from './findTappedToken';
+import {selectChips} from './selectChips';
+import {hasChipLength, tokenizeText} from './tokenizeText';
+import type {PageText, Point, RecognizedLine} from './types';
+
+/** `lines` can be in any order. `tapPoint` is in pixels of the recognized image. */
+export const readPage = (
+  lines: RecognizedLine[],
+  tapPoint: Point | null,
+  dictionary: Dictionary,
+): PageText => {
+  const page = composePage(lines, dictionary);
+  const tokens = tokenizeText(page.text).filter(hasChipLength);
+  const tappedToken = tapPoint && findTappedToken(tokens, page.lines, tapPoint);
+  return {
+    text: page.text.trimEnd(),
+    chips: selectChips(tokens, tappedToken, dictionary),
+    tappedWord: tappedToken?.word ?? null,
+  };
+};

@@ -1,0 +1,68 @@
+import {computeMedian, splitBetween} from './arrays';
+import {findSentenceEnds} from './findSentenceEnds';
+import {startsWithLowercase} from './letterCase';
+import {hasWideGap, type Segment} from './measureSegments';
+import {isPrice, removeTrailingPrice} from './prices';
+
+/** In text heights. */
+const MAX_LINE_PITCH = 3;
+const MAX_INDENT = 2;
+/** Relative to the column's median pitch. */
+const MAX_PITCH_RATIO = 1.4;
+const MIN_HEADING_HEIGHT_RATIO = 1.5;
+
+const CONNECTIVES = 'and|or|of|to|in|on|off|at|by|for|from|with|is|are|be|not';
+const CONNECTIVE_AT_END = new RegExp(
+  `(?:[,;&]|(?:^| )(?:${CONNECTIVES}|a|an|the|no))$`,
+  'i',
+);
+const CONNECTIVE_AT_START = new RegExp(`^(?:${CONNECTIVES}|&)(?: |$)`, 'i');
+
+const getWidth = (line: Segment): number => line.right - line.left;
+
+const endsWithPrice = ({words, text, textHeight}: Segment): boolean => {
+  const [word, lastWord] = words.slice(-2);
+  return (
+    removeTrailingPrice(text) !== text ||
+    (lastWord !== undefined &&
+      hasWideGap(word, lastWord, textHeight) &&
+      isPrice(lastWord.text))
+  );
+};
+
+/** Splits the lines of one column into paragraphs, headings and menu items. */
+export const splitParagraphs = (lines: Segment[]): Segment[][] => {
+  const pitches = lines
+    .slice(1)
+    .map((line, index) => line.startY - lines[index].startY);
+  const medianPitch = computeMedian(pitches);
+  const isProse = lines.some(line => findSentenceEnds(line.text).length > 0);
+
+  return splitBetween(lines, (line, nextLine, index) => {
+    const textHeight = Math.max(line.textHeight, nextLine.textHeight);
+    if (pitches[index] > MAX_LINE_PITCH * textHeight || endsWithPrice(line)) {
+      return true;
+    }
+    if (
+      startsWithLowercase(nextLine.text) ||
+      CONNECTIVE_AT_END.test(line.text)
+    ) {
+      return false;
+    }
+    if (!isProse) {
+      return !CONNECTIVE_AT_START.test(nextLine.text);
+    }
+    const columnWidth = Math.max(
+      getWidth(lines[index - 1] ?? line),
+      getWidth(nextLine),
+    );
+    const hasRoomForNextWord =
+      columnWidth - getWidth(line) >
+      nextLine.words[0].box.width + MAX_INDENT * textHeight;
+    return (
+      hasRoomForNextWord ||
+      pitches[index] > MAX_PITCH_RATIO * medianPitch ||
+      line.textHeight >= MIN_HEADING_HEIGHT_RATIO * nextLine.textHeight
+    );
+  });
+};
