@@ -1,0 +1,56 @@
+import {createRoot} from 'react-dom/client';
+import {startApp} from '../../app/startApp';
+import {loadDictionary} from '../../dictionary/loadDictionary';
+import {applySafeAreaInsets} from './applySafeAreaInsets';
+import {CameraView} from './camera/CameraView';
+import {loadFonts} from './loadFonts';
+import {Panel} from './panel/Panel';
+import {runQueryActions} from './previewActions';
+import {getOption, subscribeToOptions} from './previewOptions';
+import {BlurView} from './services/BlurView';
+import {cameraPermission} from './services/cameraPermission';
+import {createTextRecognizer} from './services/createTextRecognizer';
+import {
+  adProvider,
+  applyProviderModes,
+  billingProvider,
+} from './services/fakeProviders';
+import {fileSharing} from './services/fileSharing';
+import {haptics} from './services/haptics';
+import {navigator} from './services/navigator';
+import {PagerView} from './services/PagerView';
+import {speech} from './services/speech';
+import {storage} from './services/storage';
+import {systemAppearance} from './services/systemAppearance';
+
+const startPreview = async () => {
+  applySafeAreaInsets();
+  applyProviderModes();
+  subscribeToOptions(applyProviderModes);
+  await Promise.all([loadFonts(), runQueryActions()]);
+
+  // The panel renders into desktop.html from this frame, so that it shares the stand-ins.
+  const panelElement = parent.document.getElementById('panel');
+  if (panelElement !== null) {
+    createRoot(panelElement).render(<Panel />);
+  }
+
+  startApp({
+    dictionary: loadDictionary(),
+    storage,
+    navigator,
+    cameraPermission,
+    textRecognizer: createTextRecognizer(),
+    speech,
+    haptics,
+    fileSharing,
+    systemAppearance,
+    adProvider,
+    billingProvider,
+    CameraView,
+    BlurView: getOption('blur') === 'android' ? null : BlurView,
+    PagerView,
+  });
+};
+
+startPreview();

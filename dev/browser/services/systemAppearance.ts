@@ -1,0 +1,8 @@
+import type {SystemAppearance} from '../../../services/Services';
+
+export const systemAppearance: SystemAppearance = {
+  setTheme: theme => {
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
+  },
+};
