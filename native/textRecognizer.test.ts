@@ -1,7 +1,7 @@
-import {Platform} from 'react-native';
 import MlkitOcr from 'react-native-mlkit-ocr';
 import NativeTextRecognition from '../modules/text-recognition/NativeTextRecognition';
 import {printedPage} from '../tests/mocks/printedPage';
+import {describeOnPlatform} from '../tests/setup/describeOnPlatform';
 import {textRecognizer} from './textRecognizer';
 
 const IMAGE = {jpegBase64: '/9j/2Q==', width: 1000, height: 500};
@@ -47,7 +47,7 @@ it('rejects when recognition fails', async () => {
   );
 });
 
-if (Platform.OS === 'ios') {
+describeOnPlatform('ios', () => {
   it('omits a Vision line that has no candidate', async () => {
     jest
       .spyOn(NativeTextRecognition, 'recognizeLines')
@@ -55,9 +55,9 @@ if (Platform.OS === 'ios') {
 
     expect(await textRecognizer.recognizeText(IMAGE)).toEqual([]);
   });
-}
+});
 
-if (Platform.OS === 'android') {
+describeOnPlatform('android', () => {
   it('omits an ML Kit element that has no box', async () => {
     const elements = [
       {
@@ -72,7 +72,7 @@ if (Platform.OS === 'android') {
 
     expect(await recognizeWordTexts()).toEqual([['fox']]);
   });
-}
+});
 
 it.each([
   '../modules/text-recognition/NativeTextRecognition',

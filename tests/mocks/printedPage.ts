@@ -9,7 +9,7 @@ const createInitialState = () => ({
   text: 'The quick brown fox',
   isFailing: false,
   delayMs: 0,
-  /** The pixel size of the cropped image. */
+  /** The pixel size of the cropped image, which the image mock sets on encoding. */
   imageSize: {width: 1000, height: 500},
 });
 
