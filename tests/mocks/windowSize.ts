@@ -1,0 +1,1 @@
+export const WINDOW_SIZE = {width: 390, height: 844};
