@@ -1,0 +1,82 @@
+import {Platform} from 'react-native';
+import Tts, {type Voice} from 'react-native-tts';
+import type {Speech} from '../services/Services';
+import {selectVoice} from './selectVoice';
+
+const NORMAL_RATE = Platform.OS === 'ios' ? 0.5 : 1;
+
+const IOS_EVENT_NAMES = [
+  'tts-start',
+  'tts-progress',
+  'tts-finish',
+  'tts-cancel',
+] as const;
+
+const listVoices = async (): Promise<Voice[]> => {
+  try {
+    await Tts.getInitStatus();
+  } catch {
+    // Android rejects with "no_engine" when no speech engine is installed.
+    return [];
+  }
+  return Tts.voices();
+};
+
+const configureIosSynthesizer = async (language: string): Promise<void> => {
+  // The voice list includes novelty voices; a language selects the system's default.
+  await Tts.setDefaultLanguage(language);
+  await Tts.setIgnoreSilentSwitch('ignore');
+  // RCTEventEmitter logs a warning for each event that has no listener.
+  IOS_EVENT_NAMES.forEach(name => Tts.addEventListener(name, () => {}));
+};
+
+/** Resolves to false when no offline English voice is installed. */
+const configureVoice = async (): Promise<boolean> => {
+  const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
+  const voice = selectVoice(await listVoices(), deviceLocale);
+  if (voice === undefined) {
+    return false;
+  }
+  if (Platform.OS === 'ios') {
+    await configureIosSynthesizer(voice.language);
+  } else {
+    await Tts.setDefaultVoice(voice.id);
+  }
+  return true;
+};
+
+export const createSpeech = (): Speech => {
+  let isVoiceConfigured = false;
+  let latestRequestId = 0;
+
+  // A negative result is not cached, because the user can install a voice.
+  const hasVoice = async (): Promise<boolean> => {
+    isVoiceConfigured ||= await configureVoice();
+    return isVoiceConfigured;
+  };
+
+  return {
+    hasVoice,
+
+    speakText: async (text, rate) => {
+      const requestId = ++latestRequestId;
+      if (!(await hasVoice())) {
+        throw new Error('No offline English voice is installed');
+      }
+      // Both platforms queue an utterance behind the current one.
+      await Tts.stop(false);
+      await Tts.setDefaultRate(rate * NORMAL_RATE, /* skipTransform */ true);
+      if (requestId === latestRequestId) {
+        await Tts.speak(text);
+      }
+    },
+
+    stopSpeaking: () => {
+      latestRequestId++;
+      // Android rejects `stop` unless its engine is initialized.
+      if (isVoiceConfigured) {
+        Tts.stop(false);
+      }
+    },
+  };
+};

@@ -1,0 +1,209 @@
+import {act, screen} from '@testing-library/react-native';
+import {Text} from 'react-native';
+import {Navigation} from 'react-native-navigation';
+import {TAB_NAMES} from '../../services/Navigator';
+import {backButton} from '../../tests/mocks/backHandler';
+import {
+  getVisibleView,
+  runEntryPoint,
+  recreateActivity,
+} from '../../tests/mocks/navigation';
+import {describeOnPlatform} from '../../tests/setup/describeOnPlatform';
+import {createNavigator} from './createNavigator';
+
+const VIEW_NAMES = [...TAB_NAMES, 'Definition', 'Search', 'Tutorial'];
+const DARK_STYLE = {contentScheme: 'dark', backgroundColor: '#101010'};
+
+let navigator;
+
+const getVisibleViewName = () => getVisibleView().getByText(/./).props.children;
+
+const createPendingPromise = () => new Promise(() => {});
+
+beforeEach(async () => {
+  navigator = createNavigator();
+  await runEntryPoint(() => {
+    for (const name of VIEW_NAMES) {
+      navigator.registerView(name, () => <Text>{name}</Text>);
+    }
+    navigator.addLaunchListener(() => navigator.setRoot('Tabs'));
+  });
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('roots and tabs', () => {
+  it('starts the tabs on Scanner', () => {
+    expect(getVisibleViewName()).toBe('Scanner');
+  });
+
+  it.each(TAB_NAMES)('switches from History to %s', name => {
+    act(() => navigator.switchTab('History'));
+
+    act(() => navigator.switchTab(name));
+
+    expect(getVisibleViewName()).toBe(name);
+  });
+
+  it('replaces the tabs with a single view', async () => {
+    await act(() => navigator.setRoot('Tutorial'));
+
+    expect(screen.root).toHaveTextContent('Tutorial');
+  });
+
+  it('dismisses open modals when it replaces the root', async () => {
+    const dismissAllModals = jest.spyOn(Navigation, 'dismissAllModals');
+    await act(() => navigator.showModal('Search'));
+
+    await act(() => navigator.setRoot('Tutorial'));
+
+    expect(dismissAllModals).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('modals', () => {
+  it('returns to the modal beneath a dismissed one', async () => {
+    await act(() => navigator.showModal('Search'));
+    await act(() => navigator.showModal('Definition'));
+
+    await act(() => navigator.dismissModal('Definition'));
+
+    expect(getVisibleViewName()).toBe('Search');
+  });
+
+  it('shows a modal again after its dismissal', async () => {
+    await act(() => navigator.showModal('Definition'));
+    await act(() => navigator.dismissModal('Definition'));
+
+    await act(() => navigator.showModal('Definition'));
+
+    expect(getVisibleViewName()).toBe('Definition');
+  });
+
+  it('resolves the dismissal of a modal that is not open', async () => {
+    await expect(navigator.dismissModal('Search')).resolves.toBeUndefined();
+  });
+
+  it('defers a dismissal until the presentation ends', async () => {
+    jest.spyOn(Navigation, 'showModal').mockReturnValue(createPendingPromise());
+    const dismissModal = jest.spyOn(Navigation, 'dismissModal');
+
+    await act(async () => {
+      navigator.showModal('Search');
+      navigator.dismissModal('Search');
+    });
+
+    expect(dismissModal).not.toHaveBeenCalled();
+  });
+
+  it('runs the transition after a failed one', async () => {
+    jest
+      .spyOn(Navigation, 'showModal')
+      .mockRejectedValueOnce(new Error('No Activity'));
+    await expect(navigator.showModal('Search')).rejects.toThrow('No Activity');
+
+    await act(() => navigator.showModal('Definition'));
+
+    expect(getVisibleViewName()).toBe('Definition');
+  });
+
+  it.each([
+    ['Definition', 'overCurrentContext'],
+    ['Search', 'fullScreen'],
+  ])(
+    'presents %s as %s without native dismissal',
+    async (name, modalPresentationStyle) => {
+      const showModal = jest.spyOn(Navigation, 'showModal');
+
+      await act(() => navigator.showModal(name));
+
+      expect(showModal.mock.lastCall[0].component.options).toMatchObject({
+        modalPresentationStyle,
+        modal: {swipeToDismiss: false},
+        hardwareBackButton: {dismissModalOnPress: false},
+      });
+    },
+  );
+});
+
+describe('system bars', () => {
+  it.each([
+    ['light', 'dark', '#FFFFFF00'],
+    ['dark', 'light', '#00000000'],
+  ])(
+    'over %s content defaults to %s icons',
+    (contentScheme, style, backgroundColor) => {
+      const setDefaultOptions = jest.spyOn(Navigation, 'setDefaultOptions');
+
+      act(() => navigator.setSystemBarStyle({...DARK_STYLE, contentScheme}));
+
+      expect(setDefaultOptions.mock.lastCall[0]).toMatchObject({
+        statusBar: {style},
+        navigationBar: {backgroundColor},
+      });
+    },
+  );
+
+  it('updates the current tab and each open modal', async () => {
+    act(() => navigator.switchTab('History'));
+    await act(() => navigator.showModal('Definition'));
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    act(() => navigator.setSystemBarStyle(DARK_STYLE));
+
+    expect(mergeOptions.mock.calls).toMatchObject([
+      ['History', {statusBar: {style: 'light'}}],
+      ['Definition', {statusBar: {style: 'light'}}],
+    ]);
+  });
+
+  it('keeps an open Definition transparent', async () => {
+    await act(() => navigator.showModal('Definition'));
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    act(() => navigator.setSystemBarStyle(DARK_STYLE));
+
+    expect(mergeOptions.mock.lastCall[1]).not.toHaveProperty('layout');
+  });
+});
+
+describeOnPlatform('android', () => {
+  it.each([
+    [true, false],
+    [false, true],
+  ])(
+    'when the back listener returns %s, hasExitedApp is %s',
+    (isHandled, expectedHasExited) => {
+      navigator.addBackListener(() => isHandled);
+
+      backButton.press();
+
+      expect(backButton.hasExitedApp).toBe(expectedHasExited);
+    },
+  );
+
+  it('sends the default options to a new Activity', async () => {
+    act(() => navigator.setSystemBarStyle(DARK_STYLE));
+    const setDefaultOptions = jest.spyOn(Navigation, 'setDefaultOptions');
+
+    await recreateActivity();
+
+    expect(setDefaultOptions.mock.lastCall[0].layout.backgroundColor).toBe(
+      '#101010',
+    );
+  });
+
+  it('does not await a command that the previous Activity dropped', async () => {
+    jest
+      .spyOn(Navigation, 'showModal')
+      .mockReturnValueOnce(createPendingPromise());
+    await act(async () => {
+      navigator.showModal('Search');
+    });
+    await recreateActivity();
+
+    await act(() => navigator.showModal('Definition'));
+
+    expect(getVisibleViewName()).toBe('Definition');
+  });
+});
