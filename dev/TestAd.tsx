@@ -27,7 +27,7 @@ export const TestAd: FC<TestAdProps> = ({onClose}) => (
         One more chapter
       </Text>
       <Text style={styles.body}>
-        Late Page tea. Chamomile and honey, for books that won’t be put down.
+        Late Page tea. Chamomile and honey, for reading past bedtime.
       </Text>
     </View>
     <Text style={styles.footnote}>

@@ -1,7 +1,10 @@
 import {subMinutes} from 'date-fns/subMinutes';
 import {v4 as createUuid} from 'uuid';
 import type {KeyValueStorage} from '../services/Services';
-import {SETTINGS_AFTER_TUTORIAL, writeSlice} from './storedData';
+import type {HistoryItem} from '../store/history';
+import {DEFAULT_SETTINGS} from '../store/settings';
+import type {VocabItem} from '../store/vocabulary';
+import {writeSlice} from './storedData';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -33,25 +36,28 @@ const NOTES_BY_HEADWORD: Record<string, string | null> = {
 
 /** Returns the state of each stored slice, with dates relative to `now`. */
 export const createSampleData = (now: Date) => {
-  const historyItems = LOOKUPS.map(([word, headword, source, ageMinutes]) => ({
-    id: createUuid(),
-    word,
-    headword,
-    source,
-    lookedUpAt: subMinutes(now, ageMinutes).toISOString(),
-  }));
-  const vocabItems = historyItems.flatMap(({headword, lookedUpAt}) =>
-    headword !== null && headword in NOTES_BY_HEADWORD
-      ? {
-          id: createUuid(),
-          headword,
-          addedAt: lookedUpAt,
-          note: NOTES_BY_HEADWORD[headword],
-        }
-      : [],
+  const historyItems: HistoryItem[] = LOOKUPS.map(
+    ([word, headword, source, ageMinutes]) => ({
+      id: createUuid(),
+      word,
+      headword,
+      source,
+      lookedUpAt: subMinutes(now, ageMinutes).toISOString(),
+    }),
+  );
+  const vocabItems: VocabItem[] = historyItems.flatMap(
+    ({headword, lookedUpAt}) =>
+      headword !== null && headword in NOTES_BY_HEADWORD
+        ? {
+            id: createUuid(),
+            headword,
+            addedAt: lookedUpAt,
+            note: NOTES_BY_HEADWORD[headword],
+          }
+        : [],
   );
   return {
-    settings: SETTINGS_AFTER_TUTORIAL,
+    settings: {...DEFAULT_SETTINGS, tutorialDone: true},
     history: {items: historyItems},
     vocabulary: {items: vocabItems},
     purchase: {record: null},

@@ -1,45 +1,30 @@
 import type {KeyValueStorage} from '../services/Services';
+import {parseEnvelope, serializeEnvelope} from '../store/persistence/envelope';
+import {DEFAULT_SETTINGS, type Settings} from '../store/settings';
 
 const KEY_PREFIX = 'wordloupe:';
-const FORMAT_VERSION = 1;
-
-export const SETTINGS_AFTER_TUTORIAL = {
-  tutorialDone: true,
-  haptics: true,
-  theme: 'system',
-  speechRate: 1,
-  adsRemoved: false,
-  lookupsSinceAd: 0,
-  lastAdAt: null,
-  personalizedAds: false,
-};
 
 export const writeSlice = (
   storage: KeyValueStorage,
   sliceName: string,
   state: object,
-) =>
-  storage.setItem(
-    KEY_PREFIX + sliceName,
-    JSON.stringify({version: FORMAT_VERSION, state}),
-  );
+) => storage.setItem(KEY_PREFIX + sliceName, serializeEnvelope(state));
 
-const updateSettings = async (
+const updateStoredSettings = async (
   storage: KeyValueStorage,
-  changes: Partial<typeof SETTINGS_AFTER_TUTORIAL>,
+  changes: Partial<Settings>,
 ) => {
-  const json = await storage.getItem(`${KEY_PREFIX}settings`);
-  const settings =
-    json === null ? SETTINGS_AFTER_TUTORIAL : JSON.parse(json).state;
+  const text = await storage.getItem(`${KEY_PREFIX}settings`);
+  const settings = text === null ? DEFAULT_SETTINGS : parseEnvelope(text);
   await writeSlice(storage, 'settings', {...settings, ...changes});
 };
 
 export const skipTutorial = (storage: KeyValueStorage) =>
-  updateSettings(storage, {tutorialDone: true});
+  updateStoredSettings(storage, {tutorialDone: true});
 
 /** Also sets `tutorialDone`, because the first launch never shows an ad. */
 export const makeAdDue = (storage: KeyValueStorage) =>
-  updateSettings(storage, {
+  updateStoredSettings(storage, {
     tutorialDone: true,
     lookupsSinceAd: 5,
     lastAdAt: null,

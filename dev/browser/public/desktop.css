@@ -16,7 +16,8 @@ body {
 iframe {
   flex: none;
   width: 390px;
-  height: 844px;
+  /* A short window gets a shorter phone, so that the tab bar stays in view. */
+  height: clamp(568px, 100vh - 44px, 844px);
   margin: 12px 0;
   border: 10px solid #050706;
   border-radius: 56px;
@@ -26,7 +27,8 @@ iframe {
 
 #panel {
   width: 300px;
-  height: 844px;
+  max-height: 100vh;
+  overflow-y: auto;
 }
 
 h1 {
@@ -57,6 +59,7 @@ select {
 }
 
 [role='log'] {
+  min-height: 6lh;
   white-space: pre-line;
 }
 
