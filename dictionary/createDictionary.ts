@@ -1,0 +1,36 @@
+import {findWordOrPhrase} from './lookup/findWordOrPhrase';
+import {lookUpWord, summarizeWord} from './lookup/lookUpWord';
+import {normalizeWord, removeAccents} from './normalizeWord';
+import {searchByPrefix} from './search/searchByPrefix';
+import type {DataSource} from './storage/dataSource';
+import {openDatabase} from './storage/openDatabase';
+import {suggestHeadwords} from './suggestions/suggestHeadwords';
+import type {Dictionary} from './types';
+
+const MAX_INPUT_LENGTH = 100;
+
+/** Overlong input becomes the empty string, which matches nothing. */
+const normalizeInput = (text: string): string =>
+  text.length > MAX_INPUT_LENGTH ? '' : normalizeWord(text);
+
+const createKey = (text: string): string => removeAccents(normalizeInput(text));
+
+export const createDictionary = (dataSource: DataSource): Dictionary => {
+  const database = openDatabase(dataSource);
+  return {
+    version: database.version,
+    lookUpWord: word => lookUpWord(database, normalizeInput(word)),
+    summarizeWord: word => summarizeWord(database, normalizeInput(word)),
+    suggestHeadwords: word => suggestHeadwords(database, createKey(word)),
+    searchByPrefix: prefix => searchByPrefix(database, createKey(prefix)),
+    findHeadwords: word =>
+      findWordOrPhrase(database, createKey(word))?.headwords ?? [],
+    getWordFrequency: word => {
+      const key = createKey(word);
+      const record =
+        findWordOrPhrase(database, key) ??
+        (key.endsWith("'s") ? database.findWord(key.slice(0, -2)) : null);
+      return {score: record?.score ?? 0, isRare: record?.isRare ?? false};
+    },
+  };
+};

@@ -1,0 +1,65 @@
+import type {Database} from '../storage/openDatabase';
+import {findWordsWithSimilarLetters} from '../storage/spellingBucket';
+import {computeEditCost, MAX_EDIT_COUNT} from './computeEditCost';
+import {listOcrCorrections} from './listOcrCorrections';
+
+const MAX_SUGGESTION_COUNT = 3;
+const OCR_CONFUSION_COST = 0.6;
+const COST_PER_FREQUENCY_POINT = 0.008;
+
+interface Candidate {
+  spelling: string;
+  cost: number;
+}
+
+const listEditCandidates = (database: Database, word: string): Candidate[] => {
+  const candidates: Candidate[] = [];
+  const maxLength = word.length + MAX_EDIT_COUNT;
+  for (
+    let length = word.length - MAX_EDIT_COUNT;
+    length <= maxLength;
+    length++
+  ) {
+    const bucket = database.findSpellingBucket(length);
+    for (const spelling of bucket
+      ? findWordsWithSimilarLetters(bucket, word)
+      : []) {
+      const cost = computeEditCost(word, spelling);
+      if (cost < Infinity) {
+        candidates.push({spelling, cost});
+      }
+    }
+  }
+  return candidates;
+};
+
+const listOcrCandidates = (word: string): Candidate[] =>
+  listOcrCorrections(word).map(({spelling, confusionCount}) => ({
+    spelling,
+    cost: confusionCount * OCR_CONFUSION_COST,
+  }));
+
+export const suggestHeadwords = (
+  database: Database,
+  word: string,
+): string[] => {
+  if (!/[a-z]/.test(word) || word.length > 32) {
+    return [];
+  }
+  const rankedHeadwords = [
+    ...listEditCandidates(database, word),
+    ...listOcrCandidates(word),
+  ]
+    .flatMap(({spelling, cost}) => {
+      const record = database.findWord(spelling);
+      return record && !record.isHidden
+        ? {
+            headword: record.headwords[0],
+            rank: cost - record.score * COST_PER_FREQUENCY_POINT,
+          }
+        : [];
+    })
+    .sort((first, second) => first.rank - second.rank)
+    .map(({headword}) => headword);
+  return [...new Set(rankedHeadwords)].slice(0, MAX_SUGGESTION_COUNT);
+};

@@ -1,0 +1,72 @@
+import {groupBy} from './collections';
+import {generateInflections} from './rules/generateInflections';
+import {isMostlyOffensive, labelOffensiveSense} from './rules/offensiveSenses';
+import {orderSenses} from './rules/orderSenses';
+import {isMultiWordProperName} from './rules/properNames';
+import type {
+  Inflection,
+  Lexicon,
+  ScowlLevels,
+  SensesByHeadword,
+  SourceSense,
+} from './types';
+
+interface Sources {
+  senses: SourceSense[];
+  irregularForms: Inflection[];
+  scowlLevels: ScowlLevels;
+  pluralsWithOwnMeaning: string[];
+  alwaysFoldedForms: string[];
+  /** Rows of a headword and the start of one of its definitions. */
+  offensiveSenses: string[][];
+  offensiveWords: string[];
+}
+
+const mergeSenses = ({senses, offensiveSenses}: Sources): SensesByHeadword => {
+  const listedRows = groupBy(offensiveSenses, ([headword]) => headword);
+  const labeledSenses = senses
+    .filter(sense => !isMultiWordProperName(sense))
+    .map(sense => {
+      const rows = listedRows.get(sense.headword) ?? [];
+      return labelOffensiveSense(
+        sense,
+        rows.map(([, definitionStart]) => definitionStart),
+      );
+    });
+  return new Map(
+    [...groupBy(labeledSenses, ({headword}) => headword)].map(
+      ([headword, group]) => [headword, orderSenses(group)],
+    ),
+  );
+};
+
+export const createLexicon = (sources: Sources): Lexicon => {
+  const {scowlLevels} = sources;
+  const sensesByHeadword = mergeSenses(sources);
+  const senseGroups = [...sensesByHeadword.values()];
+  const irregularInflections = sources.irregularForms.filter(
+    ({form, base, pos}) =>
+      form !== base &&
+      sensesByHeadword
+        .get(base)
+        ?.some(sense => sense.pos === (pos ?? sense.pos)),
+  );
+  const regularInflections = senseGroups.flatMap(senses =>
+    generateInflections(senses, scowlLevels),
+  );
+  return {
+    sensesByHeadword,
+    inflectionsByForm: groupBy(
+      [...irregularInflections, ...regularInflections],
+      ({form}) => form,
+    ),
+    scowlLevels,
+    irregularForms: new Set(irregularInflections.map(({form}) => form)),
+    pluralsWithOwnMeaning: new Set(sources.pluralsWithOwnMeaning),
+    alwaysFoldedForms: new Set(sources.alwaysFoldedForms),
+    offensiveWords: new Set([
+      ...sources.offensiveWords,
+      ...senseGroups.filter(isMostlyOffensive).map(([{headword}]) => headword),
+    ]),
+  };
+};

@@ -1,0 +1,52 @@
+import type {PartOfSpeech} from '../../../dictionary/types';
+import {removeDuplicates} from '../collections';
+import type {Inflection, ScowlLevels, SourceSense} from '../types';
+import {listRegularForms} from './regularForms';
+import {isProperName} from './senseQueries';
+
+/** "American" and "Monday" inflect. Symbols ("WA"), individuals, genera and modals do not. */
+const isInflectable = (sense: SourceSense): boolean => {
+  if (isProperName(sense)) {
+    const isTaxon = sense.topic === 'plant' || sense.topic === 'animal';
+    return (
+      /^[A-Z][a-z]{2,}$/.test(sense.spelling) && !sense.isInstance && !isTaxon
+    );
+  }
+  const minLength = sense.pos === 'verb' ? 2 : 3;
+  return (
+    sense.source !== 'function-words' &&
+    sense.headword.length >= minLength &&
+    /^[a-z]+$/.test(sense.headword)
+  );
+};
+
+const selectForms = (
+  base: string,
+  pos: PartOfSpeech,
+  scowlLevels: ScowlLevels,
+): string[] => {
+  const forms = listRegularForms(base, pos);
+  const attestedForms = forms.map(spellings =>
+    spellings.filter(spelling => scowlLevels.has(spelling)),
+  );
+  if (pos === 'adjective' || pos === 'adverb') {
+    // Without "offest", "offer" is no comparative of "off".
+    const isGradable = attestedForms.every(spellings => spellings.length > 0);
+    return isGradable ? attestedForms.flat() : [];
+  }
+  return attestedForms.flatMap((spellings, formIndex) =>
+    spellings.length > 0 ? spellings : forms[formIndex][0],
+  );
+};
+
+/** Generates forms forward from one headword, since stripping suffixes turns "hoped" into "hop". */
+export const generateInflections = (
+  senses: SourceSense[],
+  scowlLevels: ScowlLevels,
+): Inflection[] => {
+  const base = senses[0].headword;
+  const partsOfSpeech = senses.filter(isInflectable).map(({pos}) => pos);
+  return removeDuplicates(partsOfSpeech).flatMap(pos =>
+    selectForms(base, pos, scowlLevels).map(form => ({form, base, pos})),
+  );
+};

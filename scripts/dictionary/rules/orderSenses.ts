@@ -1,0 +1,52 @@
+import type {PartOfSpeech} from '../../../dictionary/types';
+import {sortBy} from '../collections';
+import type {SourceSense} from '../types';
+import {
+  isOffensiveSense,
+  isProperName,
+  isSupplementSense,
+  sumTagCounts,
+} from './senseQueries';
+
+/** Breaks a tie between parts of speech with equal tag counts. */
+const POS_ORDER: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
+
+const getWordNetTier = (sense: SourceSense): number => {
+  if (isOffensiveSense(sense)) {
+    return 2;
+  }
+  return isProperName(sense) && sense.tagCount === 0 ? 1 : 0;
+};
+
+const getSupplementTier = ({source}: SourceSense): number => {
+  if (source === 'function-words') {
+    return 0;
+  }
+  return source === 'archaic' ? 2 : 1;
+};
+
+/** WordNet describes "basil" and "lentil" as plants first, but readers meet them as food. */
+const moveFoodBeforePlant = (senses: SourceSense[]): SourceSense[] => {
+  const foodSense = senses.find(({topic}) => topic === 'food');
+  return foodSense && senses[0].topic === 'plant'
+    ? [foodSense, ...senses.filter(sense => sense !== foodSense)]
+    : senses;
+};
+
+const orderWordNetSenses = (senses: SourceSense[]): SourceSense[] =>
+  moveFoodBeforePlant(
+    sortBy(senses, sense => [
+      getWordNetTier(sense),
+      -sumTagCounts(senses.filter(({pos}) => pos === sense.pos)),
+      POS_ORDER.indexOf(sense.pos),
+      sense.senseNumber,
+    ]),
+  );
+
+/** Puts the senses of one headword in display order. */
+export const orderSenses = (senses: SourceSense[]): SourceSense[] => [
+  ...sortBy(senses.filter(isSupplementSense), sense => [
+    getSupplementTier(sense),
+  ]),
+  ...orderWordNetSenses(senses.filter(sense => !isSupplementSense(sense))),
+];

@@ -1,0 +1,28 @@
+import {isVowel} from './convertToIpa';
+
+/** Heteronyms differ in one of these features. Weak forms and accents differ in others. */
+const getDistinctiveFeatures = (arpabet: string): string => {
+  const vowels = arpabet.split(' ').filter(isVowel);
+  const stressIndex = Math.max(
+    vowels.findIndex(vowel => vowel.endsWith('1')),
+    0,
+  );
+  return JSON.stringify({
+    stressIndex, // record
+    // Many speakers merge AO with AA: caught, cot.
+    stressedVowel: vowels[stressIndex]?.slice(0, -1).replace('AO', 'AA'), // lead
+    endsVoiced: /(?:Z|DH)$/.test(arpabet), // close
+    endsInLongAte: /EY\d T$/.test(arpabet), // separate
+  });
+};
+
+/** Returns the first of a word's ARPAbet `readings`, and one more if it clearly differs. */
+export const selectReadings = (readings: string[]): string[] => {
+  const [firstReading, ...otherReadings] = readings;
+  const secondReading = otherReadings.find(
+    reading =>
+      reading.includes('1') &&
+      getDistinctiveFeatures(reading) !== getDistinctiveFeatures(firstReading),
+  );
+  return [firstReading, secondReading].filter(reading => reading !== undefined);
+};

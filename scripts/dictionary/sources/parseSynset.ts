@@ -1,0 +1,72 @@
+export interface Pointer {
+  symbol: string;
+  targetId: string;
+  /** 1-based index into the synset's words; 0 when the pointer links whole synsets. */
+  sourceWordNumber: number;
+  targetWordNumber: number;
+}
+
+export interface Synset {
+  id: string;
+  lexicographerFileNumber: number;
+  /** As WordNet capitalizes them, with spaces between the words of a phrase. */
+  words: string[];
+  pointers: Pointer[];
+  definition: string;
+  examples: string[];
+}
+
+const FIELDS_PER_WORD = 2;
+const FIELDS_PER_POINTER = 4;
+
+/** Satellite adjectives ("s") share a data file, and so their offsets, with head adjectives. */
+export const createSynsetId = (typeCode: string, offset: string): string =>
+  (typeCode === 's' ? 'a' : typeCode) + offset;
+
+const curlQuotes = (text: string): string =>
+  text.replace(/`([^`]*?)'(?!\w)/g, '‘$1’').replace(/`/g, '‘');
+
+const parseGloss = (gloss: string) => {
+  const examplesIndex = gloss.search(/(?:[;:]|,? e\.g\.,?) *"/);
+  const definitionEnd = examplesIndex === -1 ? gloss.length : examplesIndex;
+  const quotations = gloss.slice(definitionEnd).matchAll(/"([^"]+)"/g);
+  return {
+    definition: curlQuotes(
+      gloss
+        .slice(0, definitionEnd)
+        .replace(/[;:\s]+$/, '')
+        .trim(),
+    ),
+    examples: [...quotations].map(([, example]) => curlQuotes(example.trim())),
+  };
+};
+
+/** Parses one line of a WordNet data file. The format is in the wndb(5) manual page. */
+export const parseSynset = (line: string): Synset => {
+  const [header, gloss] = line.split(' | ');
+  const [offset, fileNumber, typeCode, wordCount, ...fields] =
+    header.split(' ');
+  const words = Array.from({length: parseInt(wordCount, 16)}, () => {
+    const [word] = fields.splice(0, FIELDS_PER_WORD);
+    return word.replace(/\((?:a|p|ip)\)$/, '').replaceAll('_', ' ');
+  });
+  const pointers = Array.from({length: Number(fields.shift())}, () => {
+    const [symbol, targetOffset, targetTypeCode, wordNumbers] = fields.splice(
+      0,
+      FIELDS_PER_POINTER,
+    );
+    return {
+      symbol,
+      targetId: createSynsetId(targetTypeCode, targetOffset),
+      sourceWordNumber: parseInt(wordNumbers.slice(0, 2), 16),
+      targetWordNumber: parseInt(wordNumbers.slice(2), 16),
+    };
+  });
+  return {
+    id: createSynsetId(typeCode, offset),
+    lexicographerFileNumber: Number(fileNumber),
+    words,
+    pointers,
+    ...parseGloss(gloss),
+  };
+};
