@@ -157,6 +157,18 @@ describe('system bars', () => {
     ]);
   });
 
+  it('applies the style to a tab that becomes current later', () => {
+    act(() => navigator.setSystemBarStyle(DARK_STYLE));
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    act(() => navigator.switchTab('History'));
+
+    expect(mergeOptions.mock.lastCall).toMatchObject([
+      'History',
+      {statusBar: {style: 'light'}},
+    ]);
+  });
+
   it('keeps an open Definition transparent', async () => {
     await act(() => navigator.showModal('Definition'));
     const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');

@@ -1,9 +1,10 @@
 import {BackHandler} from 'react-native';
-import {Navigation, type Options} from 'react-native-navigation';
+import {Navigation} from 'react-native-navigation';
 import type {
   ModalName,
   Navigator,
   RootName,
+  SystemBarStyle,
   ViewName,
 } from '../../services/Navigator';
 import {createModalLayout, createRootLayout, TABS_LAYOUT_ID} from './layouts';
@@ -12,13 +13,25 @@ import {createDefaultOptions, SYSTEM_BAR_OPTIONS} from './options';
 export const createNavigator = (): Navigator => {
   const openModalNames = new Set<ModalName>();
   let rootViewName: ViewName | null = null;
-  let defaultOptions: Options = {};
+  let systemBarStyle: SystemBarStyle | null = null;
   let lastTransition = Promise.resolve();
 
   // iOS cannot present or dismiss a modal during another transition.
   const enqueueTransition = (runTransition: () => Promise<void>) => {
     lastTransition = lastTransition.then(runTransition, runTransition);
     return lastTransition;
+  };
+
+  const applySystemBarStyle = () => {
+    if (systemBarStyle === null || rootViewName === null) {
+      return;
+    }
+    Navigation.setDefaultOptions(createDefaultOptions(systemBarStyle));
+    const barOptions = SYSTEM_BAR_OPTIONS[systemBarStyle.contentScheme];
+    // On iOS the view beneath a transparent modal still controls the status bar.
+    for (const name of [rootViewName, ...openModalNames]) {
+      Navigation.mergeOptions(name, barOptions);
+    }
   };
 
   const replaceRoot = async (name: RootName) => {
@@ -28,7 +41,9 @@ export const createNavigator = (): Navigator => {
       await Navigation.dismissAllModals();
     }
     // A new Android Activity starts without default options.
-    Navigation.setDefaultOptions(defaultOptions);
+    if (systemBarStyle !== null) {
+      Navigation.setDefaultOptions(createDefaultOptions(systemBarStyle));
+    }
     rootViewName = name === 'Tabs' ? 'Scanner' : name;
     await Navigation.setRoot({root: createRootLayout(name)});
   };
@@ -62,6 +77,8 @@ export const createNavigator = (): Navigator => {
       Navigation.mergeOptions(TABS_LAYOUT_ID, {
         bottomTabs: {currentTabId: name},
       });
+      // A tab keeps the options that it had when it was last current.
+      applySystemBarStyle();
     },
 
     showModal: name =>
@@ -78,15 +95,8 @@ export const createNavigator = (): Navigator => {
       }),
 
     setSystemBarStyle: style => {
-      defaultOptions = createDefaultOptions(style);
-      Navigation.setDefaultOptions(defaultOptions);
-      if (rootViewName === null) {
-        return;
-      }
-      // On iOS the view beneath a transparent modal still controls the status bar.
-      for (const name of [rootViewName, ...openModalNames]) {
-        Navigation.mergeOptions(name, SYSTEM_BAR_OPTIONS[style.contentScheme]);
-      }
+      systemBarStyle = style;
+      applySystemBarStyle();
     },
   };
 };
