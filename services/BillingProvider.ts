@@ -1,3 +1,5 @@
+export const REMOVE_ADS_PRODUCT_ID = 'remove_ads';
+
 export interface Product {
   productId: string;
   priceString: string;
