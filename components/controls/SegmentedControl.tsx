@@ -1,0 +1,74 @@
+import {StyleSheet, View} from 'react-native';
+import UiSegmentedControl from 'react-native-ui-lib/segmentedControl';
+import type {ColorTokens} from '../../helpers/colors';
+import {MIN_TARGET_SIZE, RADII} from '../../helpers/layout';
+import {useColorTokens, useThemedStyles} from '../../helpers/theme';
+import {TEXT_STYLES} from '../../helpers/typography';
+
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+interface Props<Value> {
+  label: string;
+  options: {value: Value; label: string}[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export const SegmentedControl = <Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) => {
+  const colors = useColorTokens();
+  const styles = useThemedStyles(createStyles);
+  const selectedIndex = options.findIndex(option => option.value === value);
+
+  const selectIndex = (index: number) => {
+    if (index in options) {
+      onChange(options[index].value);
+    }
+  };
+
+  // ui-lib's segments expose no selected state, so screen readers get one adjustable control.
+  return (
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      aria-label={label}
+      aria-valuetext={options[selectedIndex].label}
+      accessibilityActions={ADJUST_ACTIONS}
+      onAccessibilityAction={({nativeEvent}) =>
+        selectIndex(
+          selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1),
+        )
+      }>
+      <UiSegmentedControl
+        segments={options}
+        initialIndex={selectedIndex}
+        borderRadius={RADII.field}
+        backgroundColor={colors.fill}
+        activeBackgroundColor={colors.selectedSegment}
+        activeColor={colors.text}
+        inactiveColor={colors.textSecondary}
+        outlineColor={colors.fill}
+        outlineWidth={3}
+        style={styles.track}
+        segmentsStyle={styles.segment}
+        segmentLabelStyle={styles.label}
+        onChangeIndex={selectIndex}
+      />
+    </View>
+  );
+};
+
+const createStyles = (colors: ColorTokens) =>
+  StyleSheet.create({
+    track: {borderColor: colors.fill},
+    segment: {
+      minHeight: MIN_TARGET_SIZE,
+      marginVertical: -1,
+      paddingHorizontal: 14,
+    },
+    label: {...TEXT_STYLES.smallButton, fontWeight: 'normal'},
+  });

@@ -1,0 +1,90 @@
+import type {FC} from 'react';
+import {useIntl} from 'react-intl';
+import {Keyboard, StyleSheet} from 'react-native';
+import type {ColorTokens} from '../../helpers/colors';
+import {
+  RADII,
+  SCREEN_MARGIN,
+  TAB_BAR_HEIGHT,
+  useBottomInset,
+} from '../../helpers/layout';
+import {useThemedStyles} from '../../helpers/theme';
+import {TAB_NAMES, type TabName} from '../../services/Navigator';
+import {useAppDispatch} from '../../store/hooks';
+import {switchTab} from '../../store/thunks/navigation';
+import {Touchable} from '../controls/Touchable';
+import {GlassSurface} from '../GlassSurface';
+import {Icon, type IconGlyph} from '../Icon';
+import {tabMessages} from '../messages';
+import {ThemedText} from '../ThemedText';
+
+const TAB_GLYPHS: Record<TabName, IconGlyph> = {
+  Scanner: 'scan',
+  Vocabulary: 'star',
+  History: 'history',
+  Settings: 'setting',
+};
+
+interface Props {
+  selectedTab: TabName;
+}
+
+export const FloatingTabBar: FC<Props> = ({selectedTab}) => {
+  const {formatMessage} = useIntl();
+  const dispatch = useAppDispatch();
+  const styles = useThemedStyles(createStyles);
+  const bottom = useBottomInset();
+
+  const selectTab = (name: TabName) => {
+    Keyboard.dismiss();
+    dispatch(switchTab(name));
+  };
+
+  return (
+    <GlassSurface role="tablist" style={[styles.bar, {bottom}]}>
+      {TAB_NAMES.map(name => {
+        const isSelected = name === selectedTab;
+        const color = isSelected ? 'accent' : 'textSecondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+            onPress={() => selectTab(name)}>
+            <Icon glyph={TAB_GLYPHS[name]} size={24} color={color} />
+            <ThemedText
+              variant="tabLabel"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}>
+              {formatMessage(tabMessages[name])}
+            </ThemedText>
+          </Touchable>
+        );
+      })}
+    </GlassSurface>
+  );
+};
+
+const createStyles = (colors: ColorTokens) =>
+  StyleSheet.create({
+    bar: {
+      position: 'absolute',
+      left: SCREEN_MARGIN,
+      right: SCREEN_MARGIN,
+      height: TAB_BAR_HEIGHT,
+      flexDirection: 'row',
+      padding: 5,
+      borderRadius: RADII.capsule,
+      boxShadow: '0 8px 24px rgba(0, 0, 0, 0.16)',
+    },
+    tab: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      borderRadius: RADII.capsule,
+    },
+    selectedTab: {backgroundColor: colors.accentSoft},
+  });

@@ -1,0 +1,32 @@
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBottomInset, useTabBarInset} from '../../helpers/layout';
+import {useColorTokens} from '../../helpers/theme';
+import type {TabName} from '../../services/Navigator';
+import {ToastHost} from '../toasts/ToastHost';
+import {FloatingTabBar} from './FloatingTabBar';
+
+interface Props extends PropsWithChildren {
+  /** Draws the tab bar with this tab selected. */
+  tab?: TabName;
+}
+
+export const Screen: FC<Props> = ({tab, children}) => {
+  const {background} = useColorTokens();
+  const {top} = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const tabBarInset = useTabBarInset();
+  return (
+    <View
+      style={[styles.screen, {paddingTop: top, backgroundColor: background}]}>
+      {children}
+      {tab && <FloatingTabBar selectedTab={tab} />}
+      <ToastHost bottomOffset={tab ? tabBarInset : bottomInset} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: {flex: 1},
+});

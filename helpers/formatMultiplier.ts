@@ -1,0 +1,2 @@
+export const formatMultiplier = (value: number): string =>
+  `${value.toFixed(1)}×`;
