@@ -1,0 +1,69 @@
+import {useEffect, type FC, type PropsWithChildren} from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
+import Animated from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {GlassSurface} from '../../components/GlassSurface';
+import {applyOpacity, type ColorTokens} from '../../helpers/colors';
+import {RADII} from '../../helpers/layout';
+import {useThemedStyles} from '../../helpers/theme';
+import {SheetDragContext} from './sheetContexts';
+import {useSheetMotion} from './useSheetMotion';
+
+const MIN_TOP_GAP_FRACTION = 0.1;
+
+interface Props extends PropsWithChildren {
+  isClosing: boolean;
+  onClose(): void;
+}
+
+export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
+  const styles = useThemedStyles(createStyles);
+  const paddingTop = useSafeAreaFrame().height * MIN_TOP_GAP_FRACTION;
+  const {dragGesture, backdropStyle, sheetStyle, measureSheet} = useSheetMotion(
+    isClosing,
+    onClose,
+  );
+
+  // Runs on opening, for a search field beneath the sheet, and on closing, for the note field.
+  useEffect(() => Keyboard.dismiss(), [isClosing]);
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.container, {paddingTop}, isClosing && styles.closing]}
+      onAccessibilityEscape={onClose}>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          testID="sheet-backdrop"
+          accessible={false}
+          style={styles.backdrop}
+          onPress={onClose}
+        />
+      </Animated.View>
+      <Animated.View style={[styles.sheet, sheetStyle]} onLayout={measureSheet}>
+        <GlassSurface role="dialog" tint="background" style={styles.surface}>
+          <SheetDragContext value={dragGesture}>{children}</SheetDragContext>
+        </GlassSurface>
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const createStyles = (colors: ColorTokens) =>
+  StyleSheet.create({
+    container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
+    closing: {pointerEvents: 'box-only'},
+    backdrop: {flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5)},
+    // The negative margin moves the side and bottom borders off the screen.
+    sheet: {flexShrink: 1, margin: -1},
+    surface: {
+      flexShrink: 1,
+      borderTopLeftRadius: RADII.sheet,
+      borderTopRightRadius: RADII.sheet,
+    },
+  });

@@ -1,0 +1,21 @@
+import type {FC} from 'react';
+import {Headword} from '../../components/words/Headword';
+import {SHEET_MARGIN} from '../../helpers/layout';
+import {useAppSelector} from '../../store/hooks';
+import {selectHasPreviousPage} from '../../store/sheet';
+
+const HEADER_BUTTON_WIDTH = 34;
+
+interface Props {
+  text: string;
+}
+
+export const SheetHeadword: FC<Props> = ({text}) => {
+  const buttonCount = useAppSelector(selectHasPreviousPage) ? 2 : 1;
+  return (
+    <Headword
+      text={text}
+      reservedWidth={2 * SHEET_MARGIN + buttonCount * HEADER_BUTTON_WIDTH}
+    />
+  );
+};

@@ -1,0 +1,135 @@
+import {useMemo, useRef, useState, type FC} from 'react';
+import {useIntl} from 'react-intl';
+import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {Button} from '../../components/controls/Button';
+import {ThemedText} from '../../components/ThemedText';
+import {Headword} from '../../components/words/Headword';
+import {NoteText} from '../../components/words/NoteText';
+import {Pronunciation} from '../../components/words/Pronunciation';
+import {SpeakerButton} from '../../components/words/SpeakerButton';
+import type {ColorTokens} from '../../helpers/colors';
+import {RADII, SCREEN_MARGIN, useBottomInset} from '../../helpers/layout';
+import {useThemedStyles} from '../../helpers/theme';
+import {useServices} from '../../services/ServicesContext';
+import type {ReviewAnswer} from '../../store/reviewSchedule';
+import {findSavedEntry} from '../../store/savedEntry';
+import type {VocabItem} from '../../store/vocabulary';
+import {Meaning} from './Meaning';
+import {messages} from './messages';
+
+const CARD_PADDING = 24;
+
+interface Props {
+  item: VocabItem;
+  onAnswer(answer: ReviewAnswer): void;
+}
+
+export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
+  const {formatMessage} = useIntl();
+  const {dictionary} = useServices();
+  const styles = useThemedStyles(createStyles);
+  const paddingBottom = useBottomInset();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const entry = useMemo(
+    () => findSavedEntry(item, dictionary),
+    [item, dictionary],
+  );
+  const revealMeaning = () => setIsRevealed(true);
+
+  return (
+    <View style={[styles.container, {paddingBottom}]}>
+      <ScrollView
+        ref={scrollViewRef}
+        alwaysBounceVertical={false}
+        style={styles.card}
+        contentContainerStyle={styles.scrollContent}
+        onContentSizeChange={() =>
+          isRevealed && scrollViewRef.current?.scrollToEnd()
+        }>
+        <Pressable
+          accessible={false}
+          style={styles.content}
+          onPress={revealMeaning}>
+          <View style={styles.word}>
+            <Headword
+              text={item.headword}
+              reservedWidth={2 * (SCREEN_MARGIN + CARD_PADDING)}
+              isCentered
+            />
+            <Pronunciation transcriptions={entry?.pronunciations ?? []} />
+          </View>
+          <SpeakerButton
+            word={item.headword}
+            variant="secondary"
+            tooltipPlacement="above"
+          />
+          {item.note !== null && (
+            <NoteText note={item.note} headword={item.headword} isCentered />
+          )}
+          <View style={styles.answer}>
+            {isRevealed ? (
+              <Meaning entry={entry} />
+            ) : (
+              <ThemedText variant="body" color="textSecondary" isCentered>
+                {formatMessage(messages.prompt)}
+              </ThemedText>
+            )}
+          </View>
+        </Pressable>
+      </ScrollView>
+      <View style={styles.actions}>
+        {isRevealed ? (
+          <>
+            <Button
+              label={formatMessage(messages.again)}
+              variant="secondary"
+              style={styles.action}
+              onPress={() => onAnswer('again')}
+            />
+            <Button
+              label={formatMessage(messages.gotIt)}
+              style={styles.action}
+              onPress={() => onAnswer('gotIt')}
+            />
+          </>
+        ) : (
+          <Button
+            label={formatMessage(messages.reveal)}
+            style={styles.action}
+            onPress={revealMeaning}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const createStyles = (colors: ColorTokens) =>
+  StyleSheet.create({
+    container: {flex: 1, paddingHorizontal: SCREEN_MARGIN},
+    card: {borderRadius: RADII.card, backgroundColor: colors.surface},
+    scrollContent: {flexGrow: 1},
+    content: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      gap: 18,
+      padding: CARD_PADDING,
+    },
+    word: {alignItems: 'center'},
+    // The minimum height keeps the word still when the meaning replaces the prompt.
+    answer: {
+      minHeight: '42%',
+      marginTop: 8,
+      paddingTop: 26,
+      borderTopWidth: 1,
+      borderColor: colors.separator,
+    },
+    actions: {
+      flexDirection: 'row',
+      gap: 10,
+      paddingTop: SCREEN_MARGIN,
+      paddingBottom: 8,
+    },
+    action: {flex: 1},
+  });

@@ -1,0 +1,11 @@
+import {defineScopedMessages} from '../../helpers/messages';
+
+export const messages = defineScopedMessages('search', {
+  fieldLabel: 'Search the dictionary',
+  placeholder: 'Type a word',
+  emptyTitle: 'Look up any word',
+  emptyDescription:
+    'The whole dictionary is on your phone. Matches appear as you type.',
+  noMatchTitle: 'No matches',
+  noMatchDescription: 'Check the spelling, or try the first few letters.',
+});
