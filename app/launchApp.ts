@@ -3,6 +3,7 @@ import {updateDevice} from '../store/device';
 import {selectSettings} from '../store/settings';
 import {resumeApp} from '../store/thunks/device';
 import {showRoot} from '../store/thunks/navigation';
+import {verifyOwnership} from '../store/thunks/purchase';
 
 /** The launch screen stays up until this sets a root, so no view renders with default settings. */
 export const launchApp = async (store: AppStore): Promise<void> => {
@@ -12,6 +13,7 @@ export const launchApp = async (store: AppStore): Promise<void> => {
     store.dispatch(showRoot('StorageError'));
     return;
   }
+  store.dispatch(verifyOwnership());
   await store.dispatch(resumeApp());
   if (selectSettings(store.getState()).tutorialDone) {
     store.dispatch(showRoot('Tabs'));

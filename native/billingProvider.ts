@@ -3,13 +3,12 @@ import NativeStoreBilling, {
   type StoreErrorCode,
   type StorePurchase,
 } from '../modules/store-billing/NativeStoreBilling';
-import type {
-  BillingProvider,
-  PurchaseResult,
-  StoreTransaction,
+import {
+  REMOVE_ADS_PRODUCT_ID,
+  type BillingProvider,
+  type PurchaseResult,
+  type StoreTransaction,
 } from '../services/BillingProvider';
-
-const REACHABILITY_PRODUCT_ID = 'remove_ads';
 
 const hasErrorCode = (error: unknown, code: StoreErrorCode) =>
   error instanceof Error && 'code' in error && error.code === code;
@@ -45,7 +44,7 @@ const checkOwned = async () => {
   if (ownedPurchases.length === 0) {
     // Offline, an empty cache looks like a refund. A price request needs the
     // store, so it rejects in that case.
-    await NativeStoreBilling.fetchPrice(REACHABILITY_PRODUCT_ID);
+    await NativeStoreBilling.fetchPrice(REMOVE_ADS_PRODUCT_ID);
   }
   return ownedPurchases.map(convertPurchase);
 };

@@ -1,6 +1,5 @@
 import {enterForeground, updateDevice} from '../device';
 import type {AsyncAppThunk} from '../rootState';
-import {verifyOwnership} from './purchase';
 
 const checkVoice =
   (): AsyncAppThunk =>
@@ -9,15 +8,14 @@ const checkVoice =
   };
 
 /**
- * Rechecks everything that can change while the app is in the background. Resolves once the
- * camera permission is known, without waiting for the speech engine or the store.
+ * Rechecks what the user can change in the system settings. Resolves once the
+ * camera permission is known, without waiting for the speech engine.
  */
 export const resumeApp =
   (): AsyncAppThunk =>
   async (dispatch, _getState, {cameraPermission}) => {
     dispatch(enterForeground());
     dispatch(checkVoice());
-    dispatch(verifyOwnership());
     dispatch(
       updateDevice({cameraPermission: await cameraPermission.checkStatus()}),
     );
