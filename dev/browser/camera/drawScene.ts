@@ -1,4 +1,5 @@
 import type {Point, Size} from '../../../recognition/types';
+import {computeGuideRect} from '../../../views/scanner/computeGuideRect';
 import {resetCanvas} from './canvas';
 import {
   drawSingleLine,
@@ -9,10 +10,10 @@ import {
 
 const SAMPLE_GUIDE_WIDTH_PX = 1050;
 
-export const getGuideCenter = ({width, height}: Size): Point => ({
-  x: width / 2,
-  y: height * 0.36,
-});
+export const getGuideCenter = (viewSize: Size): Point => {
+  const {x, y, width, height} = computeGuideRect(viewSize);
+  return {x: x + width / 2, y: y + height / 2};
+};
 
 /** Sizes `canvas` so that the guide spans `guideWidthPx`, and returns a context in scene units. */
 const createSceneContext = (
@@ -20,7 +21,7 @@ const createSceneContext = (
   viewSize: Size,
   guideWidthPx = SAMPLE_GUIDE_WIDTH_PX,
 ) => {
-  const pixelRatio = guideWidthPx / (viewSize.width - 40);
+  const pixelRatio = guideWidthPx / computeGuideRect(viewSize).width;
   const context = resetCanvas(canvas, {
     width: viewSize.width * pixelRatio,
     height: viewSize.height * pixelRatio,

@@ -1,4 +1,4 @@
-import {createWorker, OEM, type Word} from 'tesseract.js';
+import {createWorker, OEM, PSM, type Word} from 'tesseract.js';
 import type {RecognizedWord} from '../../../recognition/types';
 import type {TextRecognizer} from '../../../services/Services';
 import {simulateLatency} from '../../simulateLatency';
@@ -12,14 +12,25 @@ const convertWord = ({text, bbox: {x0, y0, x1, y1}}: Word): RecognizedWord => ({
   box: {x: x0, y: y0, width: x1 - x0, height: y1 - y0},
 });
 
-/** Starts loading the engine immediately, so that the first scan does not wait for it. */
-export const createTextRecognizer = (): TextRecognizer => {
+const startWorker = async () => {
   // Each of these paths defaults to a CDN.
-  const workerPromise = createWorker('eng', OEM.LSTM_ONLY, {
+  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     workerPath: '/tesseract/worker.min.js',
     corePath: '/tesseract',
     langPath: '/tesseract',
   });
+  await worker.setParameters({
+    // The default mode assumes one block, so it merges columns and reads page edges as text.
+    tessedit_pageseg_mode: PSM.AUTO,
+    // Without a resolution, each scan logs its estimate through console.error.
+    user_defined_dpi: '450',
+  });
+  return worker;
+};
+
+/** Starts loading the engine immediately, so that the first scan does not wait for it. */
+export const createTextRecognizer = (): TextRecognizer => {
+  const workerPromise = startWorker();
 
   return {
     recognizeText: async ({jpegBase64}) => {
