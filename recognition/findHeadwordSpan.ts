@@ -1,6 +1,12 @@
 import {removeAccents} from '../dictionary/normalizeWord';
 import type {Dictionary} from '../dictionary/types';
-import {removePossessive, tokenizeText} from './tokenizeText';
+import {
+  listPhraseCandidates,
+  listSpellings,
+  type PhraseCandidate,
+  splitClauses,
+} from './phraseCandidates';
+import {removePossessive} from './tokenizeText';
 import type {TextSpan} from './types';
 
 /** The first occurrence in `text` of `headword` or one of its forms. */
@@ -9,17 +15,30 @@ export const findHeadwordSpan = (
   headword: string,
   dictionary: Dictionary,
 ): TextSpan | null => {
-  const tokens = tokenizeText(text);
   const wordCount = headword.split(' ').length;
-  for (let index = 0; index + wordCount <= tokens.length; index++) {
-    const run = tokens.slice(index, index + wordCount);
-    const form = removeAccents(run.map(token => token.word).join(' '));
-    if (
-      form === headword ||
-      dictionary.findHeadwords(removePossessive(form)).includes(headword)
-    ) {
-      return {start: run[0].start, end: run[wordCount - 1].end};
-    }
-  }
-  return null;
+
+  // The direct comparison finds a saved headword that the dictionary no longer has.
+  const isForm = (candidate: PhraseCandidate) =>
+    candidate.tokens.length === wordCount &&
+    listSpellings(candidate).some(
+      spelling =>
+        removeAccents(spelling) === headword ||
+        dictionary.findHeadwords(removePossessive(spelling)).includes(headword),
+    );
+
+  // A chip also opens its headword from another spelling: "ice-cream", "walketh".
+  const isVariant = ({tokens}: PhraseCandidate) => {
+    const summary =
+      tokens.length === 1 ? dictionary.summarizeWord(tokens[0].word) : null;
+    return summary?.headword === headword && summary.parts.length === 0;
+  };
+
+  const candidates = splitClauses(text).flatMap(clause =>
+    clause.flatMap((_, start) => listPhraseCandidates(clause, start)),
+  );
+  const tokens = (candidates.find(isForm) ?? candidates.find(isVariant))
+    ?.tokens;
+  return tokens
+    ? {start: tokens[0].start, end: tokens[tokens.length - 1].end}
+    : null;
 };

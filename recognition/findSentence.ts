@@ -4,7 +4,7 @@ import {removeTrailingPrice} from './prices';
 import {tokenizeText} from './tokenizeText';
 import type {Sentence, TextSpan} from './types';
 
-const MAX_HEADING_WORD_COUNT = 6;
+const MAX_HEADING_WORD_COUNT = 5;
 const MAX_MENU_ITEM_WORD_COUNT = 14;
 const ELLIPSIS_AT_START = /^(?:…|\. ?\.)/;
 const CLOSED_END = /[.…:]["'”’]?$/;
@@ -14,16 +14,17 @@ const countWords = (text: string): number =>
 
 /** Headings, menu items and signs are complete without closing punctuation; prose is not. */
 const isProse = (paragraph: string, precedingText: string): boolean => {
-  const followsProse = findSentenceEnds(precedingText).includes(
-    precedingText.length,
-  );
-  return (
-    findSentenceEnds(paragraph).length > 0 ||
-    paragraph.includes('…') ||
-    countWords(paragraph) >
-      (followsProse ? MAX_HEADING_WORD_COUNT : MAX_MENU_ITEM_WORD_COUNT) ||
-    (precedingText === '' && startsWithLowercase(paragraph))
-  );
+  if (findSentenceEnds(paragraph).length > 0 || paragraph.includes(' … ')) {
+    return true;
+  }
+  const followsProse =
+    precedingText === ''
+      ? startsWithLowercase(paragraph)
+      : findSentenceEnds(precedingText).includes(precedingText.length);
+  const maxWordCount = followsProse
+    ? MAX_HEADING_WORD_COUNT
+    : MAX_MENU_ITEM_WORD_COUNT;
+  return countWords(paragraph) > maxWordCount;
 };
 
 /**

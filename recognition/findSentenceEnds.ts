@@ -2,7 +2,7 @@ import {startsWithLowercase} from './letterCase';
 
 // Closing quotes, brackets and footnote marks belong to the sentence before them. Older
 // books print a space before a closing quote.
-const TERMINATOR = /[.!?](?:["'’)\]*†‡§¹²³⁰⁴-⁹]| ?”)*(?=\s|$)/g;
+const TERMINATOR = /[.!?](?! \.)(?:["'’)\]*†‡§¹²³⁰⁴-⁹]| ?[”»])*(?=\s|$)/g;
 
 const TITLES =
   'mr|mrs|ms|messrs|mme|mlle|dr|prof|rev|hon|st|mt|capt|col|gen|lt|sgt|jr|sr';

@@ -16,7 +16,7 @@ export const readPage = (
   const tappedToken = tapPoint && findTappedToken(tokens, page.lines, tapPoint);
   return {
     text: page.text.trimEnd(),
-    chips: selectChips(tokens, tappedToken, dictionary),
+    chips: selectChips(tokens, page.lines, tappedToken, dictionary),
     tappedWord: tappedToken?.word ?? null,
   };
 };

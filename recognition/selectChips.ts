@@ -1,30 +1,95 @@
 import type {Dictionary} from '../dictionary/types';
+import type {PageLine} from './composePage';
 import type {Token} from './tokenizeText';
 import type {WordChip} from './types';
 
-const MAX_CHIP_COUNT = 40;
+interface Occurrence {
+  token: Token;
+  isIllegible: boolean;
+  /** On the first or last line, or the first or last word of a line. */
+  isAtEdge: boolean;
+}
 
-export const selectChips = (
+const MAX_CHIP_COUNT = 40;
+const MIN_KNOWN_WORD_LENGTH = 3;
+const MIN_UNKNOWN_WORD_LENGTH = 4;
+
+// Lower ranks survive the cap. Every other word ranks by its frequency score.
+const TAPPED_RANK = -1;
+const NOISE_RANK = Number.MAX_SAFE_INTEGER;
+
+/** One per word, in order of first appearance: the tapped one, or the first legible one. */
+const selectOccurrences = (
   tokens: Token[],
+  lines: PageLine[],
   tappedToken: Token | null,
-  dictionary: Dictionary,
-): WordChip[] => {
-  const tokensByWord = new Map<string, Token>();
-  tokens.forEach(token => {
-    if (token === tappedToken || !tokensByWord.has(token.word)) {
-      tokensByWord.set(token.word, token);
+): Occurrence[] => {
+  const occurrences = new Map<string, Occurrence>();
+  let lineIndex = 0;
+
+  tokens.forEach((token, index) => {
+    while (lines[lineIndex].end <= token.start) {
+      lineIndex += 1;
+    }
+    const {start, end, isIllegible} = lines[lineIndex];
+    const isPreferred =
+      token.word === tappedToken?.word
+        ? token === tappedToken
+        : occurrences.get(token.word)?.isIllegible;
+    if (isPreferred || !occurrences.has(token.word)) {
+      const isAtEdge =
+        lineIndex === 0 ||
+        lineIndex === lines.length - 1 ||
+        token.start === start ||
+        (tokens[index + 1]?.start ?? end) >= end;
+      occurrences.set(token.word, {token, isIllegible, isAtEdge});
     }
   });
-  return Array.from(tokensByWord.values(), (token, index) => {
-    const {score, isRare} = dictionary.getWordFrequency(token.word);
-    return {token, index, isRare, rank: token === tappedToken ? -1 : score};
-  })
+  return Array.from(occurrences.values());
+};
+
+/**
+ * An unknown word is worth a chip inside the text, where it is a name or a misreading
+ * that gets suggestions. At the edge it is usually what remains of a cropped word.
+ */
+const isLikelyNoise = (
+  {token: {word}, isIllegible, isAtEdge}: Occurrence,
+  score: number,
+  dictionary: Dictionary,
+): boolean => {
+  if (isIllegible) {
+    return true;
+  }
+  if (score > 0) {
+    return word.length < MIN_KNOWN_WORD_LENGTH;
+  }
+  // A derivation or compound has no score, yet opens an entry.
+  return (
+    word.length < MIN_UNKNOWN_WORD_LENGTH ||
+    (isAtEdge && dictionary.summarizeWord(word) === null)
+  );
+};
+
+/** Over the cap, drops noise and then the most common words, but never the tapped one. */
+export const selectChips = (
+  tokens: Token[],
+  lines: PageLine[],
+  tappedToken: Token | null,
+  dictionary: Dictionary,
+): WordChip[] =>
+  selectOccurrences(tokens, lines, tappedToken)
+    .map((occurrence, index) => {
+      const {word, start, end} = occurrence.token;
+      const {score, isRare} = dictionary.getWordFrequency(word);
+      const isNoise = isLikelyNoise(occurrence, score, dictionary);
+      const untappedRank = isNoise ? NOISE_RANK : score;
+      return {
+        chip: {word, isRare: isRare && !isNoise, span: {start, end}},
+        rank: occurrence.token === tappedToken ? TAPPED_RANK : untappedRank,
+        index,
+      };
+    })
     .sort((a, b) => a.rank - b.rank || a.index - b.index)
     .slice(0, MAX_CHIP_COUNT)
     .sort((a, b) => a.index - b.index)
-    .map(({token: {word, start, end}, isRare}) => ({
-      word,
-      isRare,
-      span: {start, end},
-    }));
-};
+    .map(({chip}) => chip);

@@ -10,6 +10,7 @@ const MAX_INDENT = 2;
 /** Relative to the column's median pitch. */
 const MAX_PITCH_RATIO = 1.4;
 const MIN_HEADING_HEIGHT_RATIO = 1.5;
+const MIN_PROSE_LOWERCASE_RATIO = 0.7;
 
 const CONNECTIVES = 'and|or|of|to|in|on|off|at|by|for|from|with|is|are|be|not';
 const CONNECTIVE_AT_END = new RegExp(
@@ -30,13 +31,20 @@ const endsWithPrice = ({words, text, textHeight}: Segment): boolean => {
   );
 };
 
+/** Menus and signs have no sentence punctuation, and many of their lines are capitalized. */
+export const isProseColumn = (lines: Segment[]): boolean =>
+  lines.some(line => findSentenceEnds(line.text).length > 0) ||
+  lines.filter(line => startsWithLowercase(line.text)).length >=
+    MIN_PROSE_LOWERCASE_RATIO * lines.length;
+
 /** Splits the lines of one column into paragraphs, headings and menu items. */
 export const splitParagraphs = (lines: Segment[]): Segment[][] => {
   const pitches = lines
     .slice(1)
     .map((line, index) => line.startY - lines[index].startY);
   const medianPitch = computeMedian(pitches);
-  const isProse = lines.some(line => findSentenceEnds(line.text).length > 0);
+  const medianWidth = computeMedian(lines.map(getWidth));
+  const isProse = isProseColumn(lines);
 
   return splitBetween(lines, (line, nextLine, index) => {
     const textHeight = Math.max(line.textHeight, nextLine.textHeight);
@@ -52,10 +60,7 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
     if (!isProse) {
       return !CONNECTIVE_AT_START.test(nextLine.text);
     }
-    const columnWidth = Math.max(
-      getWidth(lines[index - 1] ?? line),
-      getWidth(nextLine),
-    );
+    const columnWidth = Math.max(medianWidth, getWidth(nextLine));
     const hasRoomForNextWord =
       columnWidth - getWidth(line) >
       nextLine.words[0].box.width + MAX_INDENT * textHeight;
