@@ -7,6 +7,8 @@ import type {PhonePlatform} from './reactNativeCli';
 const BYTECODE_LIMIT_MB = 30;
 const BYTES_PER_MB = 1_000_000;
 
+// The flags of both platforms' release builds.
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const HERMESC_DIRECTORY = 'node_modules/hermes-compiler/hermesc';
 const HERMESC_BY_HOST = new Map([
   ['darwin-arm64', 'osx-bin/hermesc'],
@@ -29,7 +31,7 @@ export const checkBytecodeSize = (
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     path.join(HERMESC_DIRECTORY, executable),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath],
     {stdio: 'inherit'},
   );
 
