@@ -1,6 +1,7 @@
-/** The lower median; `values` must not be empty. */
+/** The lower median, or 0 for no values. */
 export const computeMedian = (values: number[]): number =>
-  values.slice().sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
+  values.slice().sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ??
+  0;
 
 /** Splits `items` into runs, between each adjacent pair for which `isBoundary` holds. */
 export const splitBetween = <Item>(

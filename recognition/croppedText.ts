@@ -7,20 +7,22 @@ const MIN_LINE_FRAGMENT_COUNT = 3;
 const MIN_CROPPED_BREAK_COUNT = 2;
 const MIN_FRAGMENT_RATIO = 1 / 3;
 const LOWERCASE_WORD = /^[a-z]+(?=[.,;:!?]?$)/;
-// Nearly every other pair of letters is in the dictionary too, as a symbol or abbreviation.
-const SHORT_WORDS = new Set(
-  'a i ah am an as at be by do dr go he if in is it me mr my no of oh on or so st to up us we'.split(
-    ' ',
-  ),
-);
+const NAME_OR_NUMBER = /^[A-Z][a-z]{4}|\d/;
+// The dictionary cannot judge these: it lists most letter pairs as symbols or abbreviations.
+const SHORT_WORDS = new Set([
+  ...'a i ah am an as at be by do dr go he if in is it me mr my no'.split(' '),
+  ...'of oh on or so st to up us we à al au de di du el en la le'.split(' '),
+]);
 
 const isFragment = (word: string, dictionary: Dictionary): boolean =>
   word.length <= 2
     ? !SHORT_WORDS.has(word)
     : dictionary.getWordFrequency(word).score === 0;
 
-const isIllegible = (line: Segment, dictionary: Dictionary): boolean => {
-  const tokens = tokenizeText(line.text).filter(({word}) => !/\d/.test(word));
+const isIllegible = ({text}: Segment, dictionary: Dictionary): boolean => {
+  const tokens = tokenizeText(text).filter(
+    ({start, end}) => !NAME_OR_NUMBER.test(text.slice(start, end)),
+  );
   const fragments = tokens.filter(({word}) => isFragment(word, dictionary));
   return (
     fragments.length >=

@@ -6,7 +6,6 @@ import {
   type PhraseCandidate,
   splitClauses,
 } from './phraseCandidates';
-import {removePossessive} from './tokenizeText';
 import type {TextSpan} from './types';
 
 /** The first occurrence in `text` of `headword` or one of its forms. */
@@ -23,7 +22,7 @@ export const findHeadwordSpan = (
     listSpellings(candidate).some(
       spelling =>
         removeAccents(spelling) === headword ||
-        dictionary.findHeadwords(removePossessive(spelling)).includes(headword),
+        dictionary.findHeadwords(spelling).includes(headword),
     );
 
   // A chip also opens its headword from another spelling: "ice-cream", "walketh".

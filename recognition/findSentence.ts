@@ -17,6 +17,9 @@ const isProse = (paragraph: string, precedingText: string): boolean => {
   if (findSentenceEnds(paragraph).length > 0 || paragraph.includes(' … ')) {
     return true;
   }
+  if (removeTrailingPrice(paragraph) !== paragraph) {
+    return false;
+  }
   const followsProse =
     precedingText === ''
       ? startsWithLowercase(paragraph)

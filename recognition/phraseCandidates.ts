@@ -1,5 +1,5 @@
 import {splitBetween} from './arrays';
-import {tokenizeText, type Token} from './tokenizeText';
+import {removePossessive, tokenizeText, type Token} from './tokenizeText';
 
 export interface PhraseCandidate {
   /** Without the object of a separated phrasal verb. */
@@ -14,10 +14,12 @@ export const MAX_PHRASE_WORD_COUNT = 5;
 export const DETERMINER = /^(?:a|an|the|my|your|his|her|its|our|their)$/;
 const OBJECT_PRONOUN =
   /^(?:me|you|him|her|it|us|them|this|that|\w+sel(?:f|ves))$/;
-const ADVERB_PARTICLE = /^(?:up|down|off|out|away|back|aside|apart|together)$/;
+const ADVERB_PARTICLE = /^(?:off|out|away|back|aside|apart|together)$/;
+const DIRECTION_PARTICLE = /^(?:up|down)$/;
 const PREPOSITION_PARTICLE =
   /^(?:in|on|over|through|about|around|round|along)$/;
-const CONJUNCTION = /^(?:and|but|or|as|when|before|because|with|again)$/;
+const WORD_AFTER_PARTICLE =
+  /^(?:and|but|or|as|when|before|because|with|again)$/;
 const POSSESSIVE_PRONOUN = /\b(?:my|your|his|her|its|our|their)\b(?= )/;
 const REFLEXIVE_PRONOUN = /\b\w+sel(?:f|ves)\b/;
 
@@ -27,10 +29,10 @@ const isObject = (tokens: Token[]): boolean =>
 
 /** Tells "put it on" from "put it on the table", where a noun phrase follows. */
 const isParticle = (word: string, nextWord: string): boolean =>
-  ADVERB_PARTICLE.test(word)
-    ? !DETERMINER.test(nextWord) && nextWord !== 'of'
-    : PREPOSITION_PARTICLE.test(word) &&
-      (nextWord === '' || CONJUNCTION.test(nextWord));
+  (ADVERB_PARTICLE.test(word) && nextWord !== 'of') ||
+  (DIRECTION_PARTICLE.test(word) && !DETERMINER.test(nextWord)) ||
+  (PREPOSITION_PARTICLE.test(word) &&
+    (nextWord === '' || WORD_AFTER_PARTICLE.test(nextWord)));
 
 /** Splits the tokens of `text` at punctuation, which no phrase crosses. */
 export const splitClauses = (text: string): Token[][] =>
@@ -65,7 +67,9 @@ export const listPhraseCandidates = (
 
 /** The candidate as printed, then as a dictionary lists it: "made up one's mind". */
 export const listSpellings = ({tokens}: PhraseCandidate): string[] => {
-  const printedSpelling = tokens.map(token => token.word).join(' ');
+  const printedSpelling = removePossessive(
+    tokens.map(token => token.word).join(' '),
+  );
   const genericSpelling = printedSpelling
     .replace(POSSESSIVE_PRONOUN, "one's")
     .replace(REFLEXIVE_PRONOUN, 'oneself');

@@ -4,6 +4,8 @@ import type {Segment} from './measureSegments';
 
 /** A gap in a single row is a wide space, not a gutter. */
 const MIN_COLUMN_ROW_COUNT = 2;
+/** Wide spaces in two consecutive rows can overlap by chance, but only narrowly. */
+const MIN_ROW_COUNT_AT_NARROW_GUTTER = 3;
 
 /** The x that lies in the most gaps between side-by-side segments; null without gaps. */
 const findGutterX = (rows: Row[]): number | null => {
@@ -43,6 +45,22 @@ const filterSegments = (
 ): Row[] =>
   rows.map(row => row.filter(predicate)).filter(row => row.length > 0);
 
+const splitAtGutter = (rows: Row[], gutterX: number): Row[][] => [
+  filterSegments(rows, ({left}) => left < gutterX),
+  filterSegments(rows, ({left}) => left >= gutterX),
+];
+
+const hasColumnOnEachSide = (rows: Row[], gutterX: number): boolean => {
+  const [leftRows, rightRows] = splitAtGutter(rows, gutterX);
+  const isNarrow = leftRows
+    .flat()
+    .some(({right, textHeight}) => gutterX - right < textHeight);
+  return (
+    Math.min(leftRows.length, rightRows.length) >=
+    (isNarrow ? MIN_ROW_COUNT_AT_NARROW_GUTTER : MIN_COLUMN_ROW_COUNT)
+  );
+};
+
 /**
  * Splits `rows` into columns in reading order, by recursive XY-cut. Rows that cross a
  * gutter, such as a heading, form a column of their own.
@@ -54,13 +72,8 @@ export const splitColumns = (rows: Row[]): Row[][] => {
   }
   const crossesGutter = (row: Row) =>
     row.some(({left, right}) => left < gutterX && right > gutterX);
-  const splitAtGutter = (band: Row[]) => [
-    filterSegments(band, ({left}) => left < gutterX),
-    filterSegments(band, ({left}) => left >= gutterX),
-  ];
   const hasColumns = (band: Row[]) =>
-    !band.some(crossesGutter) &&
-    splitAtGutter(band).every(side => side.length >= MIN_COLUMN_ROW_COUNT);
+    !band.some(crossesGutter) && hasColumnOnEachSide(band, gutterX);
 
   const bands = splitBetween(
     rows,
@@ -74,6 +87,6 @@ export const splitColumns = (rows: Row[]): Row[][] => {
     (band, nextBand) => hasColumns(band) || hasColumns(nextBand),
   )
     .map(adjacentBands => adjacentBands.flat())
-    .flatMap(band => (hasColumns(band) ? splitAtGutter(band) : [band]))
+    .flatMap(band => (hasColumns(band) ? splitAtGutter(band, gutterX) : [band]))
     .flatMap(splitColumns);
 };

@@ -12,12 +12,13 @@ const MAX_PITCH_RATIO = 1.4;
 const MIN_HEADING_HEIGHT_RATIO = 1.5;
 const MIN_PROSE_LOWERCASE_RATIO = 0.7;
 
+// A heading or a menu item neither starts nor ends with one of these.
 const CONNECTIVES = 'and|or|of|to|in|on|off|at|by|for|from|with|is|are|be|not';
 const CONNECTIVE_AT_END = new RegExp(
   `(?:[,;&]|(?:^| )(?:${CONNECTIVES}|a|an|the|no))$`,
   'i',
 );
-const CONNECTIVE_AT_START = new RegExp(`^(?:${CONNECTIVES}|&)(?: |$)`, 'i');
+const CONNECTIVE_AT_START = new RegExp(`^(?:${CONNECTIVES}|i|&)(?: |$)`, 'i');
 
 const getWidth = (line: Segment): number => line.right - line.left;
 
@@ -45,10 +46,14 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
   const medianPitch = computeMedian(pitches);
   const medianWidth = computeMedian(lines.map(getWidth));
   const isProse = isProseColumn(lines);
+  const isMenu = !isProse || lines.filter(endsWithPrice).length > 1;
 
   return splitBetween(lines, (line, nextLine, index) => {
     const textHeight = Math.max(line.textHeight, nextLine.textHeight);
-    if (pitches[index] > MAX_LINE_PITCH * textHeight || endsWithPrice(line)) {
+    if (
+      pitches[index] > MAX_LINE_PITCH * textHeight ||
+      (isMenu && endsWithPrice(line))
+    ) {
       return true;
     }
     if (

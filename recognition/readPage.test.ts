@@ -1,0 +1,229 @@
+import fc from 'fast-check';
+import {loadDictionary} from '../dictionary/loadDictionary';
+import {getCharacterCenter, layOutLines} from './__fixtures__/layOutLines';
+import {extractWords} from './extractWords';
+import {findPhrases} from './findPhrases';
+import {findSentence} from './findSentence';
+import {readPage} from './readPage';
+
+const dictionary = loadDictionary();
+const readRows = (rows, tapPoint = null) =>
+  readPage(layOutLines(rows), tapPoint, dictionary);
+const getWords = chips => chips.map(chip => chip.word);
+
+const ROWS_OF_40_WORDS = [
+  'anvil badger cobbler dagger easel ferret goblet heron ingot jackal',
+  'kestrel ladle mallet nutmeg otter parsnip quiver radish sickle thimble',
+  'urchin vellum walrus yeoman zephyr acorn bobbin chisel dormouse ember',
+  'falcon gimlet hassock ibex juniper kiln lichen minnow nettle osprey',
+];
+const FORTY_WORDS = ROWS_OF_40_WORDS.join(' ').split(' ');
+const insertThirdRow = row => [
+  ...ROWS_OF_40_WORDS.slice(0, 2),
+  row,
+  ...ROWS_OF_40_WORDS.slice(2),
+];
+
+describe('readPage', () => {
+  it('gives each word one chip, with the span of its first occurrence', () => {
+    expect(readRows(['The dog saw', 'the dog'])).toEqual({
+      text: 'The dog saw the dog',
+      chips: [
+        {word: 'the', isRare: false, span: {start: 0, end: 3}},
+        {word: 'dog', isRare: false, span: {start: 4, end: 7}},
+        {word: 'saw', isRare: false, span: {start: 8, end: 11}},
+      ],
+      tappedWord: null,
+    });
+  });
+
+  it('returns an empty page for lines without words', () => {
+    expect(readPage([{words: []}], {x: 0, y: 0}, dictionary)).toEqual({
+      text: '',
+      chips: [],
+      tappedWord: null,
+    });
+  });
+
+  it('marks rare words', () => {
+    const {chips} = readRows(['He was famished and tired']);
+
+    expect(getWords(chips.filter(chip => chip.isRare))).toEqual(['famished']);
+  });
+
+  describe('with an illegible first line', () => {
+    const ROWS = ['fen ih aa the uot rvr', 'He saw the giblets.'];
+
+    it('marks none of its words as rare', () => {
+      expect(
+        getWords(readRows(ROWS).chips.filter(chip => chip.isRare)),
+      ).toEqual(['giblets']);
+    });
+
+    it('takes the span of a word from a legible line', () => {
+      expect(
+        readRows(ROWS).chips.find(chip => chip.word === 'the').span,
+      ).toEqual({start: 29, end: 32});
+    });
+  });
+
+  describe('with a tap', () => {
+    const ROWS = [
+      'She paused—aghast, and her coun-',
+      'tenance fell as a stone and sank.',
+    ];
+
+    it.each([
+      ['on a word', 1, 9, 'fell'],
+      ['before a dash', 0, 8, 'paused'],
+      ['after a dash', 0, 12, 'aghast'],
+      ['on the first half of a hyphenated word', 0, 28, 'countenance'],
+      ['on the second half of a hyphenated word', 1, 2, 'countenance'],
+      ['below the text', 3, 20, 'stone'],
+    ])(
+      'picks the nearest word for a tap %s',
+      (_, rowIndex, characterIndex, expectedWord) => {
+        expect(
+          readRows(ROWS, getCharacterCenter(rowIndex, characterIndex))
+            .tappedWord,
+        ).toBe(expectedWord);
+      },
+    );
+
+    it('gives a repeated word its first position and the tapped span', () => {
+      const {chips} = readRows(ROWS, getCharacterCenter(1, 25));
+
+      expect(chips[3]).toEqual({
+        word: 'and',
+        isRare: false,
+        span: {start: 55, end: 58},
+      });
+    });
+  });
+
+  describe('over 40 words', () => {
+    it.each([
+      ['the most common words', 'the house was good'],
+      ['fragments of two or three letters', 'the ae qx vrr and'],
+      ['unknown words at the ends of a line', 'ntenance and afraic'],
+    ])('drops %s and keeps reading order', (_, row) => {
+      expect(getWords(readRows(insertThirdRow(row)).chips)).toEqual(
+        FORTY_WORDS,
+      );
+    });
+
+    it('drops the words of an illegible line, however rare', () => {
+      const rows = [
+        'neath ih aa uot bier rvr.',
+        ...ROWS_OF_40_WORDS,
+        'The end.',
+      ];
+
+      expect(getWords(readRows(rows).chips)).toEqual(FORTY_WORDS);
+    });
+
+    it.each([
+      ['a misread word inside a line', 'was famisheq and', 'famisheq'],
+      ['a derivation at the end of a line', 'the unelected', 'unelected'],
+    ])('keeps %s', (_, row, expectedWord) => {
+      expect(getWords(readRows(insertThirdRow(row)).chips)).toContain(
+        expectedWord,
+      );
+    });
+
+    it('keeps the tapped word, however common', () => {
+      const {chips} = readRows(
+        insertThirdRow('of the house'),
+        getCharacterCenter(2, 0),
+      );
+
+      expect(getWords(chips)).toContain('of');
+    });
+
+    it('drops the later of equally common words', () => {
+      const uniformDictionary = {
+        ...dictionary,
+        getWordFrequency: () => ({score: 50, isRare: false}),
+      };
+      const lines = layOutLines([...ROWS_OF_40_WORDS, 'pelican quince']);
+
+      expect(getWords(readPage(lines, null, uniformDictionary).chips)).toEqual(
+        FORTY_WORDS,
+      );
+    });
+  });
+
+  describe('on any recognizer output', () => {
+    const coordinate = fc.nat(600);
+    const anyWord = fc.record({
+      text: fc.oneof(
+        fc.string({unit: 'binary', maxLength: 4}),
+        fc.string(),
+        fc.constantFrom(...FORTY_WORDS),
+        fc.constantFrom(
+          'coun-',
+          'tenance',
+          'lan\u00ad',
+          '\u00ad',
+          'End.',
+          '$12',
+          '...',
+        ),
+      ),
+      box: fc.record({
+        x: coordinate,
+        y: coordinate,
+        width: fc.nat(200),
+        height: fc.nat(60),
+      }),
+    });
+    const anyLines = fc.array(fc.record({words: fc.array(anyWord)}), {
+      maxLength: 30,
+      size: 'max',
+    });
+    const assertForAnyPage = assertPage =>
+      fc.assert(
+        fc.property(
+          anyLines,
+          fc.record({x: coordinate, y: coordinate}),
+          (lines, tapPoint) =>
+            assertPage(readPage(lines, tapPoint, dictionary)),
+        ),
+        {seed: 1, numRuns: 200},
+      );
+
+    it('returns at most 40 chips, all distinct', () => {
+      assertForAnyPage(({chips}) => {
+        expect(getWords(chips)).toEqual(
+          [...new Set(getWords(chips))].slice(0, 40),
+        );
+      });
+    });
+
+    it('has a chip for the tapped word', () => {
+      assertForAnyPage(({chips, tappedWord}) => {
+        fc.pre(chips.length > 0);
+        expect(getWords(chips)).toContain(tappedWord);
+      });
+    });
+
+    it('gives each chip the span of its word', () => {
+      assertForAnyPage(({text, chips}) => {
+        const spannedWords = chips.flatMap(({span}) =>
+          extractWords(text.slice(span.start, span.end), dictionary),
+        );
+        expect(spannedWords).toEqual(getWords(chips));
+      });
+    });
+
+    it('gives chips whose sentence and phrases can be searched', () => {
+      assertForAnyPage(({text, chips}) => {
+        expect(() =>
+          chips
+            .flatMap(chip => findSentence(text, chip.span) ?? [])
+            .map(sentence => findPhrases(sentence, dictionary)),
+        ).not.toThrow();
+      });
+    });
+  });
+});
