@@ -51,7 +51,6 @@ textarea {
   z-index: 10000;
   display: flex;
   overflow: hidden;
-  color: var(--system-bar-color);
   pointer-events: none;
 }
 
@@ -61,6 +60,7 @@ textarea {
   align-items: center;
   justify-content: space-between;
   padding: 0 34px 0 46px;
+  color: var(--system-bar-color);
   font: 16px Inter-SemiBold;
 }
 
@@ -75,11 +75,10 @@ textarea {
   height: 5px;
   margin: auto auto 8px;
   border-radius: 3px;
-  background: currentColor;
-  opacity: 0.5;
+  background: #8a8a8a;
 }
 
-body:has([data-view='TestAd']) :is(#status-bar, #home-bar) {
+body:has([data-view='TestAd']) #status-bar {
   color: white;
 }
 
@@ -91,8 +90,13 @@ body:has([data-view='TestAd']) :is(#status-bar, #home-bar) {
   pointer-events: none;
 }
 
-.blur {
+/* Chromium ignores nested rounded clips for a backdrop filter, so it needs its own radius. */
+.blur,
+:where(:has(> .blur)) {
   border-radius: inherit;
+}
+
+.blur {
   backdrop-filter: blur(20px) saturate(1.6);
 }
 
