@@ -27,7 +27,11 @@ const startPreview = async () => {
   applySafeAreaInsets();
   applyProviderModes();
   subscribeToOptions(applyProviderModes);
-  await Promise.all([loadFonts(), runQueryActions()]);
+  const [textRecognizer] = await Promise.all([
+    createTextRecognizer(),
+    loadFonts(),
+    runQueryActions(),
+  ]);
 
   // The panel renders into desktop.html from this frame, so that it shares the stand-ins.
   const panelElement = parent.document.getElementById('panel');
@@ -40,7 +44,7 @@ const startPreview = async () => {
     storage,
     navigator,
     cameraPermission,
-    textRecognizer: createTextRecognizer(),
+    textRecognizer,
     speech,
     haptics,
     fileSharing,

@@ -28,9 +28,9 @@ const startWorker = async () => {
   return worker;
 };
 
-/** Starts loading the engine immediately, so that the first scan does not wait for it. */
-export const createTextRecognizer = (): TextRecognizer => {
-  const workerPromise = startWorker();
+/** Resolves once the engine has loaded, so that loading never counts toward the scan timeout. */
+export const createTextRecognizer = async (): Promise<TextRecognizer> => {
+  const worker = await startWorker();
 
   return {
     recognizeText: async ({jpegBase64}) => {
@@ -41,7 +41,6 @@ export const createTextRecognizer = (): TextRecognizer => {
       if (mode === 'slow') {
         await simulateLatency(SLOW_LATENCY_MS);
       }
-      const worker = await workerPromise;
       const {data} = await worker.recognize(
         `data:image/jpeg;base64,${jpegBase64}`,
         {},
