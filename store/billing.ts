@@ -21,7 +21,10 @@ export const billingSlice = createSlice({
   initialState,
   reducers: {
     setPrice: (state, action: PayloadAction<Price>) => {
-      state.price = action.payload;
+      // An earlier request can fail after a later one has succeeded.
+      if (state.price.status !== 'available') {
+        state.price = action.payload;
+      }
     },
     setBillingOperation: (
       state,

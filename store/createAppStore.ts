@@ -55,21 +55,28 @@ export const createAppStore = (services: Services) => {
   });
 
   let persistor: Persistor | null = null;
+  let rehydration: Promise<void> | null = null;
 
-  /** Rejects when a read fails. Nothing is written until a call has succeeded. */
-  const loadStoredState = async (): Promise<void> => {
-    if (persistor !== null) {
-      return;
-    }
-    const results = await Promise.all(
-      sliceStorages.map(slice => slice.loadState()),
-    );
+  const rehydrateStore = async () => {
+    const reads = sliceStorages.map(slice => slice.loadState());
+    // A read left pending by a failed attempt could end after the retry, with stale state.
+    await Promise.allSettled(reads);
+    const results = await Promise.all(reads);
     await new Promise<void>(resolve => {
       persistor = persistStore(store, null, resolve);
     });
     if (results.some(result => result.isCorrupt)) {
       store.dispatch(showToast('dataCorrupt'));
     }
+  };
+
+  /** Rejects when a read fails. No slice is written until a call has succeeded. */
+  const loadStoredState = (): Promise<void> => {
+    rehydration ??= rehydrateStore().catch(error => {
+      rehydration = null;
+      throw error;
+    });
+    return rehydration;
   };
 
   /** Writes delayed changes now, and retries failed writes. */

@@ -36,7 +36,8 @@ const findRepeatedItem = (
     if (item.lookedUpAt < windowStart) {
       break;
     }
-    if (item.word === newItem.word) {
+    // A row is dated in the future after the clock has moved back.
+    if (item.word === newItem.word && item.lookedUpAt <= newItem.lookedUpAt) {
       return item;
     }
   }

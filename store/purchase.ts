@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {StoreTransaction} from '../services/BillingProvider';
 
 /** `transactionId` is empty until the store reports the transaction. */
@@ -20,7 +21,11 @@ export const purchaseSlice = createSlice({
       state.record ??= {...action.payload, state: 'pending'};
     },
     grantOwnership: (state, action: PayloadAction<StoreTransaction>) => {
-      state.record = {...action.payload, state: 'owned'};
+      const record: Purchase = {...action.payload, state: 'owned'};
+      // Each launch confirms the same transaction, which must not cause a write.
+      if (!shallowEqual(state.record, record)) {
+        state.record = record;
+      }
     },
     revokeOwnership: state => {
       if (state.record?.state === 'owned') {

@@ -20,6 +20,16 @@ interface UndoState {
 
 const initialState: UndoState = {historyItems: [], vocabItems: []};
 
+// A row can report its removal twice before it unmounts.
+const pushUniqueItem = <Item extends {id: string}>(
+  items: Item[],
+  newItem: Item,
+) => {
+  if (!items.some(item => item.id === newItem.id)) {
+    items.push(newItem);
+  }
+};
+
 export const undoSlice = createSlice({
   name: 'undo',
   initialState,
@@ -29,7 +39,7 @@ export const undoSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(removeHistoryItem, (state, action) => {
-        state.historyItems.push(action.payload);
+        pushUniqueItem(state.historyItems, action.payload);
       })
       .addCase(restoreHistoryItems, state => {
         state.historyItems = [];
@@ -38,7 +48,7 @@ export const undoSlice = createSlice({
         state.historyItems = [];
       })
       .addCase(removeVocabItem, (state, action) => {
-        state.vocabItems.push(action.payload);
+        pushUniqueItem(state.vocabItems, action.payload);
       })
       .addCase(addVocabItems, (state, action) => {
         const addedIds = action.payload.map(item => item.id);
