@@ -19,9 +19,9 @@ const SPLIT_PROSE = [
 const PROSE_TEXT =
   'By the time the ferry came round the point, the rain had thinned to a mist. The town showed itself one roof at a time, and nobody on the quay had been told. She set her case down.';
 const TWO_COLUMNS = [
-  'The ferry came round   Nobody on the quay',
-  'the point in a thin    had been told to',
-  'grey mist.             expect her.',
+  'The ferry came round    Nobody on the quay',
+  'the point in a thin     had been told to',
+  'grey mist.              expect her.',
 ];
 const COLUMN_TEXTS = [
   'The ferry came round the point in a thin grey mist.',
@@ -112,16 +112,15 @@ describe('composePage', () => {
     });
 
     it('separates columns that the recognizer read as one line', () => {
-      const [four, two, three, one] = layOutLines([
-        'one       three',
-        'two       four',
-      ]);
-      const lines = [
-        {words: [...one.words, ...three.words]},
-        {words: [...two.words, ...four.words]},
-      ];
+      const words = layOutLines(TWO_COLUMNS)
+        .reverse()
+        .flatMap(line => line.words);
+      const rowOffsets = new Set(words.map(word => word.box.y));
+      const lines = Array.from(rowOffsets, y => ({
+        words: words.filter(word => word.box.y === y),
+      }));
 
-      expect(composeParagraphs(lines)).toEqual(['one two', 'three four']);
+      expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
     });
 
     it.each([-4, 0, 4])(
@@ -162,6 +161,16 @@ describe('composePage', () => {
         'separates a heading from prose',
         ['       Braised Chicken', 'Dress, clean, and truss a young fowl.'],
         ['Braised Chicken', 'Dress, clean, and truss a young fowl.'],
+      ],
+      [
+        'separates a running head from prose',
+        [
+          '        THE MOAT',
+          '',
+          'to her neighbours, but he',
+          'felt sorry for the child.',
+        ],
+        ['THE MOAT', 'to her neighbours, but he felt sorry for the child.'],
       ],
       [
         'separates dishes without prices',

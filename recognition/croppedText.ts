@@ -4,8 +4,10 @@ import {isProseColumn} from './splitParagraphs';
 import {tokenizeText} from './tokenizeText';
 
 const MIN_LINE_FRAGMENT_COUNT = 3;
+const MIN_LINE_FRAGMENT_RATIO = 1 / 3;
 const MIN_CROPPED_BREAK_COUNT = 2;
-const MIN_FRAGMENT_RATIO = 1 / 3;
+const MIN_CROPPED_BREAK_RATIO = 0.4;
+
 const LOWERCASE_WORD = /^[a-z]+(?=[.,;:!?]?$)/;
 const NAME_OR_NUMBER = /^[A-Z][a-z]{4}|\d/;
 // The dictionary cannot judge these: it lists most letter pairs as symbols or abbreviations.
@@ -26,7 +28,7 @@ const isIllegible = ({text}: Segment, dictionary: Dictionary): boolean => {
   const fragments = tokens.filter(({word}) => isFragment(word, dictionary));
   return (
     fragments.length >=
-    Math.max(MIN_LINE_FRAGMENT_COUNT, MIN_FRAGMENT_RATIO * tokens.length)
+    Math.max(MIN_LINE_FRAGMENT_COUNT, MIN_LINE_FRAGMENT_RATIO * tokens.length)
   );
 };
 
@@ -63,7 +65,7 @@ export const hasCroppedSides = (
     croppedBreaks.length >=
     Math.max(
       MIN_CROPPED_BREAK_COUNT,
-      MIN_FRAGMENT_RATIO * (paragraph.length - 1),
+      MIN_CROPPED_BREAK_RATIO * (paragraph.length - 1),
     )
   );
 };

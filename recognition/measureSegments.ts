@@ -15,6 +15,8 @@ export interface Segment {
 
 /** In text heights. Wider than the spaces of justified text. */
 const MAX_WORD_GAP = 2.5;
+/** In text heights, over the median gap of the same line. */
+const MAX_EXTRA_GAP = 1;
 
 const getCenter = ({box}: RecognizedWord): Point => ({
   x: box.x + box.width / 2,
@@ -54,23 +56,35 @@ const createSegment = (
   };
 };
 
+const measureGap = (word: RecognizedWord, nextWord: RecognizedWord): number =>
+  nextWord.box.x - (word.box.x + word.box.width);
+
 export const hasWideGap = (
   word: RecognizedWord,
   nextWord: RecognizedWord,
   textHeight: number,
-): boolean =>
-  nextWord.box.x - (word.box.x + word.box.width) > MAX_WORD_GAP * textHeight;
+): boolean => measureGap(word, nextWord) > MAX_WORD_GAP * textHeight;
+
+const splitLine = ({words}: RecognizedLine, skew: number): Segment[] => {
+  const textHeight = computeMedian(words.map(word => word.box.height));
+  const gaps = words
+    .slice(1)
+    .map((word, index) => measureGap(words[index], word));
+  const maxGap = Math.min(
+    MAX_WORD_GAP * textHeight,
+    computeMedian(gaps) + MAX_EXTRA_GAP * textHeight,
+  );
+  return splitBetween(
+    words,
+    (word, nextWord) => measureGap(word, nextWord) > maxGap,
+  ).map(segmentWords => createSegment(segmentWords, textHeight, skew));
+};
 
 /** Splits `lines` at every wide gap, since recognizers differ on whether one ends a line. */
 export const measureSegments = (lines: RecognizedLine[]): Segment[] => {
   const nonEmptyLines = lines.filter(line => line.words.length > 0);
   const skew = estimateSkew(nonEmptyLines);
-  return nonEmptyLines.flatMap(({words}) => {
-    const textHeight = computeMedian(words.map(word => word.box.height));
-    return splitBetween(words, (word, nextWord) =>
-      hasWideGap(word, nextWord, textHeight),
-    ).map(segmentWords => createSegment(segmentWords, textHeight, skew));
-  });
+  return nonEmptyLines.flatMap(line => splitLine(line, skew));
 };
 
 export const mergeSegments = (segments: Segment[]): Segment =>

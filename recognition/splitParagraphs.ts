@@ -8,7 +8,7 @@ import {isPrice, removeTrailingPrice} from './prices';
 const MAX_LINE_PITCH = 3;
 const MAX_INDENT = 2;
 /** Relative to the column's median pitch. */
-const MAX_PITCH_RATIO = 1.4;
+const MAX_PITCH_RATIO = 1.6;
 const MIN_HEADING_HEIGHT_RATIO = 1.5;
 const MIN_PROSE_LOWERCASE_RATIO = 0.7;
 
@@ -50,10 +50,11 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
 
   return splitBetween(lines, (line, nextLine, index) => {
     const textHeight = Math.max(line.textHeight, nextLine.textHeight);
-    if (
-      pitches[index] > MAX_LINE_PITCH * textHeight ||
-      (isMenu && endsWithPrice(line))
-    ) {
+    const maxPitch = Math.min(
+      MAX_LINE_PITCH * textHeight,
+      MAX_PITCH_RATIO * medianPitch,
+    );
+    if (pitches[index] > maxPitch || (isMenu && endsWithPrice(line))) {
       return true;
     }
     if (
@@ -71,7 +72,6 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
       nextLine.words[0].box.width + MAX_INDENT * textHeight;
     return (
       hasRoomForNextWord ||
-      pitches[index] > MAX_PITCH_RATIO * medianPitch ||
       line.textHeight >= MIN_HEADING_HEIGHT_RATIO * nextLine.textHeight
     );
   });
