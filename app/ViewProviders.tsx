@@ -1,5 +1,6 @@
 import type {FC, PropsWithChildren} from 'react';
 import {RawIntlProvider} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -7,7 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {ColorSchemeContext} from '../helpers/theme';
-import {ViewNameContext} from '../helpers/visibility';
+import {useIsTopView, ViewNameContext} from '../helpers/visibility';
 import type {ViewName} from '../services/Navigator';
 import type {Services} from '../services/Services';
 import {ServicesContext} from '../services/ServicesContext';
@@ -22,11 +23,19 @@ interface Props extends PropsWithChildren {
   services: Services;
 }
 
-const ColorSchemeProvider: FC<PropsWithChildren> = ({children}) => (
-  <ColorSchemeContext value={useAppSelector(selectColorScheme)}>
-    {children}
-  </ColorSchemeContext>
-);
+const ViewContainer: FC<PropsWithChildren> = ({children}) => {
+  const colorScheme = useAppSelector(selectColorScheme);
+  // Android keeps the view under the definition sheet attached, where TalkBack would reach it.
+  const isCovered = !useIsTopView();
+  return (
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      style={StyleSheet.absoluteFill}>
+      <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>
+    </View>
+  );
+};
 
 /** Each view is a separate React root, so each needs every provider. */
 export const ViewProviders: FC<Props> = ({
@@ -41,7 +50,7 @@ export const ViewProviders: FC<Props> = ({
         <StoreProvider store={store}>
           <RawIntlProvider value={intl}>
             <ViewNameContext value={viewName}>
-              <ColorSchemeProvider>{children}</ColorSchemeProvider>
+              <ViewContainer>{children}</ViewContainer>
             </ViewNameContext>
           </RawIntlProvider>
         </StoreProvider>

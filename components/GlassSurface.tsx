@@ -4,17 +4,18 @@ import {applyOpacity} from '../helpers/colors';
 import {useColorScheme, useColorTokens} from '../helpers/theme';
 import {useServices} from '../services/ServicesContext';
 
-const TINT_OPACITIES = {
-  glass: {withBlur: 0.8, withoutBlur: 0.96},
-  background: {withBlur: 0.95, withoutBlur: 1},
-};
+const MATERIALS = {
+  control: {tint: 'glass', opacity: 0.8, opacityWithoutBlur: 0.96},
+  toast: {tint: 'glass', opacity: 0.96, opacityWithoutBlur: 1},
+  sheet: {tint: 'background', opacity: 0.95, opacityWithoutBlur: 1},
+} as const;
 
 interface Props extends ViewProps {
-  tint?: keyof typeof TINT_OPACITIES;
+  material?: keyof typeof MATERIALS;
 }
 
 export const GlassSurface: FC<Props> = ({
-  tint = 'glass',
+  material = 'control',
   style,
   children,
   ...viewProps
@@ -22,10 +23,10 @@ export const GlassSurface: FC<Props> = ({
   const {BlurView} = useServices();
   const colorScheme = useColorScheme();
   const colors = useColorTokens();
-  const {withBlur, withoutBlur} = TINT_OPACITIES[tint];
+  const {tint, opacity, opacityWithoutBlur} = MATERIALS[material];
   const backgroundColor = applyOpacity(
     colors[tint],
-    BlurView ? withBlur : withoutBlur,
+    BlurView ? opacity : opacityWithoutBlur,
   );
 
   return (

@@ -5,6 +5,7 @@ import {useBottomInset, useTabBarInset} from '../../helpers/layout';
 import {useColorTokens} from '../../helpers/theme';
 import type {TabName} from '../../services/Navigator';
 import {ToastHost} from '../toasts/ToastHost';
+import {BottomFade} from './BottomFade';
 import {FloatingTabBar} from './FloatingTabBar';
 
 interface Props extends PropsWithChildren {
@@ -21,6 +22,7 @@ export const Screen: FC<Props> = ({tab, children}) => {
     <View
       style={[styles.screen, {paddingTop: top, backgroundColor: background}]}>
       {children}
+      {tab && <BottomFade height={tabBarInset} />}
       {tab && <FloatingTabBar selectedTab={tab} />}
       <ToastHost bottomOffset={tab ? tabBarInset : bottomInset} />
     </View>

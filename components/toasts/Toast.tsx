@@ -18,7 +18,7 @@ export const Toast: FC<Props> = ({text, glyph, action}) => {
   useAnnouncement(text);
   return (
     <ColorSchemeContext value="dark">
-      <GlassSurface style={styles.toast}>
+      <GlassSurface material="toast" style={styles.toast}>
         {glyph && <Icon glyph={glyph} color="highlight" />}
         <ThemedText
           role="alert"

@@ -15,9 +15,9 @@ export const messages = defineScopedMessages('adPrivacy', {
   savedWordsDescription: 'Shared only if you export them yourself.',
   collectedTitle: 'An ad network may collect',
   identifiers: 'Your advertising identifier',
-  identifiersDescription: 'With basics such as phone model and IP address.',
+  identifiersDescription: 'Also your phone model and IP address.',
   usage: 'How you use ads',
-  usageDescription: 'Which ads were shown, and which you tapped.',
+  usageDescription: 'Which ads you saw and tapped.',
   collectedFooter:
     'Your app store handles purchases. Wordloupe never sees your payment details.',
 });

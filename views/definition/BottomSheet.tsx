@@ -2,6 +2,7 @@ import {useEffect, type FC, type PropsWithChildren} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   StyleSheet,
 } from 'react-native';
@@ -35,6 +36,8 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // On Android, react-native-navigation already pads the view by the keyboard's height.
+      enabled={Platform.OS === 'ios'}
       style={[styles.container, {paddingTop}, isClosing && styles.closing]}
       onAccessibilityEscape={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -46,7 +49,7 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
         />
       </Animated.View>
       <Animated.View style={[styles.sheet, sheetStyle]} onLayout={measureSheet}>
-        <GlassSurface role="dialog" tint="background" style={styles.surface}>
+        <GlassSurface role="dialog" material="sheet" style={styles.surface}>
           <SheetDragContext value={dragGesture}>{children}</SheetDragContext>
         </GlassSurface>
       </Animated.View>
@@ -59,10 +62,11 @@ const createStyles = (colors: ColorTokens) =>
     container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
     closing: {pointerEvents: 'box-only'},
     backdrop: {flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5)},
-    // The negative margin moves the side and bottom borders off the screen.
-    sheet: {flexShrink: 1, margin: -1},
+    sheet: {flexShrink: 1},
     surface: {
       flexShrink: 1,
+      borderWidth: 0,
+      borderTopWidth: 1,
       borderTopLeftRadius: RADII.sheet,
       borderTopRightRadius: RADII.sheet,
     },

@@ -12,7 +12,7 @@ export const messages = defineScopedMessages('definition', {
   showMore: 'Show {count, number} more',
   synonyms: 'Synonyms',
   antonyms: 'Antonyms',
-  partsDescription: 'No entry of its own. It is made of {parts}.',
+  partsDescription: 'Made of {parts}',
   notFoundTitle: "No entry for ''{word}''",
   notFoundDescription: 'It may be a name, or a letter may have been misread.',
   editWord: 'Edit the word',

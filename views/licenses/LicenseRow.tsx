@@ -13,7 +13,7 @@ interface Props {
 /** License files are wrapped for 80 columns, which is wider than a phone. */
 const unwrapParagraphs = (text: string) =>
   text
-    .split(/\n\s*\n/)
+    .split(/\n[\s=-]*\n/)
     .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n');
 

@@ -7,5 +7,6 @@ export const messages = defineScopedMessages('search', {
   emptyDescription:
     'The whole dictionary is on your phone. Matches appear as you type.',
   noMatchTitle: 'No matches',
-  noMatchDescription: 'Check the spelling, or try the first few letters.',
+  noMatchDescription:
+    'Check the spelling, or type only the first few letters of the word.',
 });

@@ -6,7 +6,9 @@ import {RADII} from '../../helpers/layout';
 import type {Size} from '../../recognition/types';
 
 const SIDE_MARGIN = 20;
-const DEMO_HEIGHT_FRACTION = 0.46;
+const MAX_DEMO_HEIGHT_FRACTION = 0.5;
+// The skip button, the texts and the footer.
+const RESERVED_HEIGHT = 330;
 
 export interface DemoProps {
   size: Size;
@@ -28,7 +30,10 @@ export const TutorialCard: FC<Props> = ({
   const {width, height} = useSafeAreaFrame();
   const size = {
     width: width - 2 * SIDE_MARGIN,
-    height: height * DEMO_HEIGHT_FRACTION,
+    height: Math.min(
+      height * MAX_DEMO_HEIGHT_FRACTION,
+      height - RESERVED_HEIGHT,
+    ),
   };
   return (
     <ScrollView
@@ -50,7 +55,7 @@ export const TutorialCard: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, gap: 4, paddingHorizontal: SIDE_MARGIN},
+  card: {flexGrow: 1, gap: 6, paddingHorizontal: SIDE_MARGIN},
   demo: {overflow: 'hidden', borderRadius: RADII.sheet},
-  spacer: {flexGrow: 1, maxHeight: 30},
+  spacer: {flexGrow: 1, maxHeight: 22},
 });

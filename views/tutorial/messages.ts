@@ -6,7 +6,7 @@ export const messages = defineScopedMessages('tutorial', {
   position: 'Step {position, number} of {total, number}',
   aimTitle: 'Aim at the page',
   aimDescription:
-    'Hold a few lines of a book, menu or sign inside the frame. Pinch, or tap 1.0×, to zoom in.',
+    'Frame a few lines of a book, menu or sign. For small print, pinch to zoom.',
   scanTitle: 'Tap Scan',
   scanDescription:
     'Wordloupe reads what is in the frame, with no connection needed. Try it now.',
