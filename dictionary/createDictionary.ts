@@ -1,4 +1,5 @@
 import {findWordOrPhrase} from './lookup/findWordOrPhrase';
+import {removeClitic} from './lookup/listPlainSpellings';
 import {lookUpWord, summarizeWord} from './lookup/lookUpWord';
 import {normalizeWord, removeAccents} from './normalizeWord';
 import {searchByPrefix} from './search/searchByPrefix';
@@ -28,8 +29,7 @@ export const createDictionary = (dataSource: DataSource): Dictionary => {
     getWordFrequency: word => {
       const key = createKey(word);
       const record =
-        findWordOrPhrase(database, key) ??
-        (key.endsWith("'s") ? database.findWord(key.slice(0, -2)) : null);
+        findWordOrPhrase(database, key) ?? database.findWord(removeClitic(key));
       return {score: record?.score ?? 0, isRare: record?.isRare ?? false};
     },
   };

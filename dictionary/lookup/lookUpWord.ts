@@ -1,12 +1,17 @@
 import type {Database} from '../storage/openDatabase';
-import type {LookupResult, WordSummary} from '../types';
+import {hasOwnEntry, type WordRecord} from '../storage/wordRow';
+import type {LookupResult, PartOfSpeech, WordSummary} from '../types';
 import {resolveWord} from './resolveWord';
+
+/** A form leads with the senses that it can be: "watered" shows the verb "water" first. */
+const getLeadingPos = (record: WordRecord): PartOfSpeech[] =>
+  hasOwnEntry(record) ? [] : record.partsOfSpeech;
 
 export const lookUpWord = (database: Database, word: string): LookupResult => {
   const match = resolveWord(database, word);
   const entry =
     match &&
-    database.findEntry(match.record.headwords[0], match.record.leadingPos);
+    database.findEntry(match.record.headwords[0], getLeadingPos(match.record));
   if (!match || !entry) {
     return {
       entry: null,
@@ -17,8 +22,8 @@ export const lookUpWord = (database: Database, word: string): LookupResult => {
     };
   }
   const {record, matchType, parts} = match;
-  const isForm = record.word !== entry.headword && parts.length === 0;
-  const formEntry = isForm ? database.findEntry(record.word) : null;
+  const isForm = !hasOwnEntry(record) && parts.length === 0;
+  const formEntry = isForm ? database.findEntry(record.word, []) : null;
   return {
     entry,
     matchType,
@@ -37,6 +42,9 @@ export const summarizeWord = (
     return null;
   }
   const headword = match.record.headwords[0];
-  const firstSense = database.findFirstSense(headword, match.record.leadingPos);
+  const firstSense = database.findFirstSense(
+    headword,
+    getLeadingPos(match.record),
+  );
   return firstSense && {headword, firstSense, parts: match.parts};
 };

@@ -1,70 +1,66 @@
-/** A pattern and its replacement, as `String.replace` takes them. */
-export type SpellingRule = [pattern: RegExp, replacement: string];
+import type {PartOfSpeech} from '../types';
 
-/** Returns the result of each rule that matches `word`, in the order of `rules`. */
-export const applySpellingRules = (
-  word: string,
-  rules: SpellingRule[],
-): string[] =>
-  rules
-    .map(rule => word.replace(rule[0], rule[1]))
-    .filter(spelling => spelling !== word);
-
-export const INFLECTION_SUFFIX_RULES: SpellingRule[] = [
-  [/(...)ie[sd]$/, '$1y'],
-  [/(..(?:[sxz]|[cs]h))es$/, '$1'],
-  [/(..[^s'])s$/, '$1'],
-  [/(...)(?:ed|ing)$/, '$1e'],
-  [/(....)(?:ed|ing)$/, '$1'],
-  [/([^aeiou][aeiou])([^aeiou])\2(?:ed|ing)$/, '$1$2'],
-  [/(...)ily$/, '$1y'],
-  [/(....)ly$/, '$1'],
+/** A replacement, and the parts of speech of which its result must have one. */
+export type SpellingRule = [
+  pattern: RegExp,
+  replacement: string,
+  partsOfSpeech?: PartOfSpeech[],
 ];
 
-export const PUNCTUATION_RULES: SpellingRule[] = [
-  [/^["'“«([.…]+|["'”»)\].…,;:!?*]+$/g, ''],
-  [/^([a-z]{2,5}|[a-z](?:\.[a-z])+)$/, '$1.'],
+/** The forms of every verb are stored, so -ed and -ing only need stripping from nouns. */
+export const SUFFIX_STRIPPING_RULES: SpellingRule[] = [
+  [/(...)ies$/, '$1y', ['noun', 'adjective']], // tinies
+  [/(..(?:[sxz]|[cs]h))es$/, '$1', ['noun', 'adjective']],
+  [/(..[^s'])s$/, '$1', ['noun', 'adjective', 'other']], // renewables
+  [/(..ing)s$/, '$1', ['verb']], // imaginings
+  [/(...)ied$/, '$1y', ['noun']], // sallied
+  [/(...)(?:ed|ing)$/, '$1e', ['noun']], // moustached
+  [/(...[^e])(?:ed|ing)$/, '$1', ['noun']], // turreted
+  [/([^aeiou][aeiou])([^aeiou])\2(?:ed|ing)$/, '$1$2', ['noun']], // bibbed
+  [/(...)ily$/, '$1y', ['adjective']], // chalkily
+  [/(..b)ly$/, '$1le', ['adjective']], // sustainably
+  [/(..ic)ally$/, '$1', ['adjective']], // acrobatically
+  [/(...[^cy])ly$/, '$1', ['adjective']], // festively
+  [/(...(?:ed|ing))ly$/, '$1', ['verb']], // protectingly
 ];
 
-export const CLITIC_RULES: SpellingRule[] = [
-  [/(.)'(?:s|d|ll|re|ve|m)$/, '$1'],
-  [/(.)n't$/, '$1'],
+export const ABBREVIATION_RULES: SpellingRule[] = [
+  [/^([a-z]{2,5}|[a-z](?:\.[a-z])+)$/, '$1.'], // a.m
 ];
 
 export const WORD_SEPARATOR_RULES: SpellingRule[] = [
-  [/\b[ -]\b/g, ''],
-  [/\b-\b/g, ' '],
-  [/ /g, '-'],
+  [/\b[ -]\b/g, ''], // to-morrow
+  [/\b-\b/g, ' '], // ice-cream
+  [/ /g, '-'], // mother in law
 ];
 
 export const BRITISH_SPELLING_RULES: SpellingRule[] = [
-  [/([aeiou].*[bcdghilmnprtv])our/, '$1or'],
-  [/(...[iy])s(e[drs]?|ers|ing|ingly|ations?|able)$/, '$1z$2'],
-  [/(..[bght])re(s?)$/, '$1er$2'],
-  [/(fen|ten|cen)ce(s?|less)$/, '$1se$2'],
-  [/(..[aeiou])ll(ed|ing|ers?|ous|ously)$/, '$1l$2'],
-  [/[ao]e([dmost].)/, 'e$1'],
-  [/exion(s?)$/, 'ection$1'],
+  [/([aeiou].*[bcdghilmnprtv])our/, '$1or'], // savourless
+  [/(...[iy])s(e[drs]?|ers|ing|ingly|ations?|able)$/, '$1z$2'], // monetised
+  [/(..[bght])re(s?)$/, '$1er$2'], // nanometres
+  [/(fen|ten|cen)ce(s?|less)$/, '$1se$2'], // offenceless
+  [/(..[aeiou])ll(ed|ing|ers?|ous|ously)$/, '$1l$2'], // mislabelled
+  [/[ao]e([dmost].)/, 'e$1'], // haematocrit
+  [/exion(s?)$/, 'ection$1'], // deflexion
 ];
 
 export const ARCHAIC_ENDING_RULES: SpellingRule[] = [
-  [/(..)ie(?:th|st)$/, '$1y'],
-  [/(...)(?:eth|est|'st)$/, '$1e'],
-  [/(..)(?:eth|est|'st)$/, '$1'],
-  [/(..)([^aeiou])\2(?:eth|est)$/, '$1$2'],
+  [/(..)ie(?:th|st)$/, '$1y', ['verb', 'adjective']], // carrieth
+  [/([^aeiou][aeiou][^aeiou])(?:eth|est|'st)$/, '$1e', ['verb', 'adjective']], // hopeth
+  [/(..)(?:eth|est|'st)$/, '$1', ['verb', 'adjective']], // singeth
+  [/(..)(?:eth|est|'st)$/, '$1e', ['verb', 'adjective']], // judgeth
+  [/(..)([^aeiou])\2(?:eth|est)$/, '$1$2', ['verb', 'adjective']], // sinneth
 ];
 
 export const ELISION_RULES: SpellingRule[] = [
-  [/(...)'d$/, '$1ed'],
-  [/(..)([^aeiou])'d$/, '$1$2$2ed'],
-  [/(..)'([nr][^e']*|rs?)$/, '$1e$2'],
+  [/(..)in$/, '$1ing'], // mornin
+  [/(..)'d$/, '$1ed'], // lov'd
+  [/(..)'([nr])/, '$1e$2'], // heav'n
 ];
 
-export const DROPPED_G_RULES: SpellingRule[] = [[/(..)in'?$/, '$1ing']];
+const MIN_JOINED_PART_LENGTH = 3;
 
-const MIN_JOINED_PART_LENGTH = 2;
-
-/** "icecream" gives "ic-ecream", "ic ecream", "ice-cream", "ice cream", and so on. */
+/** "coalmine" gives "coa-lmine", "coa lmine", "coal-mine", "coal mine", and so on. */
 export const listSplitSpellings = (word: string): string[] => {
   const spellings: string[] = [];
   const lastIndex = word.length - MIN_JOINED_PART_LENGTH;

@@ -1,12 +1,12 @@
 import {findWordOrPhrase} from '../lookup/findWordOrPhrase';
 import type {Database} from '../storage/openDatabase';
-import type {WordRecord} from '../storage/wordRow';
+import {hasOwnEntry, type WordRecord} from '../storage/wordRow';
 
 const MAX_RESULT_COUNT = 30;
 
 /** A form adds nothing beside its headword: "runs" for "ru", but not "running" for "runn". */
-const isRedundantForm = ({word, headwords}: WordRecord, prefix: string) =>
-  headwords[0] !== word && headwords[0].startsWith(prefix);
+const isRedundantForm = (record: WordRecord, prefix: string) =>
+  !hasOwnEntry(record) && record.headwords[0].startsWith(prefix);
 
 /** Returns the most frequent of `records`, at most one for each entry, without `prefix` itself. */
 export const rankPrefixMatches = (
@@ -19,7 +19,7 @@ export const rankPrefixMatches = (
     .filter(record => !record.isHidden && !isRedundantForm(record, prefix))
     .sort(
       (first, second) =>
-        second.score - first.score || (first.word < second.word ? -1 : 1),
+        second.score - first.score || first.word.length - second.word.length,
     );
   const matches: string[] = [];
   for (const {word, headwords} of rankedRecords) {

@@ -1,6 +1,7 @@
 export const TABLE_NAMES = [
   'words',
   'entries',
+  'definitions',
   'prefixMatches',
   'foodPhrases',
 ] as const;

@@ -1,12 +1,14 @@
 import type {DictEntry, PartOfSpeech, Sense, UsageLabel} from '../types';
+import {escapeText, unescapeText} from './escapeText';
 import type {Row} from './sortedTable';
 
-/** A row is: headword, pronunciations, synonyms, antonyms, then one field a sense. */
+// A row is: headword, pronunciations, synonyms, antonyms, then one field a sense.
+// A sense field is: class code, label code, then a list of its definition id and examples.
 const FIRST_SENSE_INDEX = 4;
 const LIST_SEPARATOR = '|';
 const CODE_RADIX = 36;
 
-/** The first character of a sense field is an index into this list. */
+/** Indexed by class code. */
 export const SENSE_CLASSES: Pick<Sense, 'pos' | 'wordClass'>[] = [
   {pos: 'noun'},
   {pos: 'verb'},
@@ -23,26 +25,12 @@ export const SENSE_CLASSES: Pick<Sense, 'pos' | 'wordClass'>[] = [
   {pos: 'other', wordClass: 'suffix'},
 ];
 
-/** The second character of a sense field is an index into this list. */
+/** Indexed by label code. */
 const USAGE_LABELS: (UsageLabel | undefined)[] = [
   undefined,
   'offensive',
   'archaic',
 ];
-
-// One non-ASCII character would make Hermes store the whole shard as UTF-16.
-const escapeText = (text: string): string =>
-  text.replace(
-    /[^ -~]|[|\\]/g,
-    character => `\\${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-
-const unescapeText = (text: string): string =>
-  text.includes('\\')
-    ? text.replace(/\\(.{4})/g, (_escape, hexCode: string) =>
-        String.fromCharCode(parseInt(hexCode, 16)),
-      )
-    : text;
 
 const encodeList = (items: string[]): string =>
   items.map(escapeText).join(LIST_SEPARATOR);
@@ -50,61 +38,77 @@ const encodeList = (items: string[]): string =>
 const decodeList = (field: string): string[] =>
   field === '' ? [] : field.split(LIST_SEPARATOR).map(unescapeText);
 
-const encodeSense = (sense: Sense): string => {
-  const classIndex = SENSE_CLASSES.findIndex(
+const encodeSense = (sense: Sense, definitionId: string): string => {
+  const classCode = SENSE_CLASSES.findIndex(
     ({pos, wordClass}) => pos === sense.pos && wordClass === sense.wordClass,
   );
   return (
-    classIndex.toString(CODE_RADIX) +
+    classCode.toString(CODE_RADIX) +
     USAGE_LABELS.indexOf(sense.usageLabel).toString(CODE_RADIX) +
-    encodeList([sense.definition, ...sense.examples])
+    encodeList([definitionId, ...sense.examples])
   );
 };
 
-const decodeSenseClass = (field: string) =>
-  SENSE_CLASSES[parseInt(field[0], CODE_RADIX)];
-
-const decodeSense = (field: string): Sense => {
-  const usageLabel = USAGE_LABELS[parseInt(field[1], CODE_RADIX)];
-  const texts = decodeList(field.slice(2));
-  return {
-    ...decodeSenseClass(field),
-    definition: texts[0],
-    examples: texts.slice(1),
-    ...(usageLabel && {usageLabel}),
-  };
-};
-
-const listSenseFields = (row: Row, leadingPos?: PartOfSpeech): string[] => {
-  const fields = row.slice(FIRST_SENSE_INDEX);
-  if (!leadingPos) {
-    return fields;
-  }
-  const isLeading = (field: string) =>
-    decodeSenseClass(field)?.pos === leadingPos &&
-    USAGE_LABELS[parseInt(field[1], CODE_RADIX)] !== 'offensive';
-  return fields
-    .filter(isLeading)
-    .concat(fields.filter(field => !isLeading(field)));
-};
-
-export const encodeEntryRow = (entry: DictEntry): Row => [
+/** Synonyms share their definitions, so a row holds only the id of each. */
+export const encodeEntryRow = (
+  entry: DictEntry,
+  getDefinitionId: (definition: string) => string,
+): Row => [
   entry.headword,
   encodeList(entry.pronunciations),
   encodeList(entry.synonyms),
   encodeList(entry.antonyms),
-  ...entry.senses.map(encodeSense),
+  ...entry.senses.map(sense =>
+    encodeSense(sense, getDefinitionId(sense.definition)),
+  ),
 ];
 
-/** Returns null for a truncated row. Senses of `leadingPos` come first. */
-export const decodeEntryRow = (
+const decodeSenseClass = (field: string) =>
+  SENSE_CLASSES[parseInt(field[0], CODE_RADIX)];
+
+const decodeUsageLabel = (field: string) =>
+  USAGE_LABELS[parseInt(field[1], CODE_RADIX)];
+
+/** Returns the sense fields in display order, with those of `leadingPos` moved to the front. */
+export const listSenseFields = (
   row: Row,
-  leadingPos?: PartOfSpeech,
-): DictEntry | null => {
-  const senses = listSenseFields(row, leadingPos).map(decodeSense);
-  if (senses.length === 0) {
+  leadingPos: PartOfSpeech[],
+): string[] => {
+  const fields = row.slice(FIRST_SENSE_INDEX);
+  if (leadingPos.length === 0) {
+    return fields;
+  }
+  const leadingFields: string[] = [];
+  const otherFields: string[] = [];
+  fields.forEach(field => {
+    const isLeading =
+      leadingPos.includes(decodeSenseClass(field)?.pos) &&
+      decodeUsageLabel(field) !== 'offensive';
+    (isLeading ? leadingFields : otherFields).push(field);
+  });
+  return leadingFields.concat(otherFields);
+};
+
+/** Returns null when the definition is unreadable. */
+export const decodeSense = (
+  field: string,
+  findDefinition: (definitionId: string) => string | null,
+): Sense | null => {
+  const items = decodeList(field.slice(2));
+  const definition = findDefinition(items[0] ?? '');
+  if (definition === null) {
     return null;
   }
+  const sense = {
+    ...decodeSenseClass(field),
+    definition,
+    examples: items.slice(1),
+  };
+  const usageLabel = decodeUsageLabel(field);
+  return usageLabel ? {...sense, usageLabel} : sense;
+};
+
+export const decodeEntryRow = (row: Row, senses: Sense[]): DictEntry => {
   const [headword, pronunciations, synonyms, antonyms] = row;
   return {
     headword,
@@ -113,12 +117,4 @@ export const decodeEntryRow = (
     synonyms: decodeList(synonyms),
     antonyms: decodeList(antonyms),
   };
-};
-
-export const decodeFirstSense = (
-  row: Row,
-  leadingPos?: PartOfSpeech,
-): Sense | null => {
-  const fields = listSenseFields(row, leadingPos);
-  return fields.length === 0 ? null : decodeSense(fields[0]);
 };

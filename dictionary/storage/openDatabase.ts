@@ -5,7 +5,8 @@ import {
   readDataFile,
   type TableName,
 } from './dataSource';
-import {decodeEntryRow, decodeFirstSense} from './entryRow';
+import {decodeEntryRow, decodeSense, listSenseFields} from './entryRow';
+import {unescapeText} from './escapeText';
 import {openSortedTable} from './sortedTable';
 import {isSpellingBucket, type SpellingBucket} from './spellingBucket';
 import {decodeWordRow, type WordRecord} from './wordRow';
@@ -15,8 +16,9 @@ export interface Database {
   version: string | null;
   findWord(word: string): WordRecord | null;
   findWordsByPrefix(prefix: string): WordRecord[];
-  findEntry(headword: string, leadingPos?: PartOfSpeech): DictEntry | null;
-  findFirstSense(headword: string, leadingPos?: PartOfSpeech): Sense | null;
+  /** Senses of `leadingPos` come first. */
+  findEntry(headword: string, leadingPos: PartOfSpeech[]): DictEntry | null;
+  findFirstSense(headword: string, leadingPos: PartOfSpeech[]): Sense | null;
   /** Ranked at build time, and only for a prefix of too many words to rank on a key press. */
   findPrefixMatches(prefix: string): string[] | null;
   /** The food phrase of a word that has no entry alone: "mignon" gives "filet mignon". */
@@ -36,8 +38,14 @@ export const openDatabase = (dataSource: DataSource): Database => {
       : openSortedTable([], []);
   const words = openTable('words');
   const entries = openTable('entries');
+  const definitions = openTable('definitions');
   const prefixMatches = openTable('prefixMatches');
   const foodPhrases = openTable('foodPhrases');
+
+  const findDefinition = (definitionId: string) => {
+    const row = definitions.findRow(definitionId);
+    return row && unescapeText(row[1]);
+  };
 
   return {
     version: manifest?.version ?? null,
@@ -49,11 +57,19 @@ export const openDatabase = (dataSource: DataSource): Database => {
       words.findRowsByPrefix(prefix).map(decodeWordRow),
     findEntry: (headword, leadingPos) => {
       const row = entries.findRow(headword);
-      return row && decodeEntryRow(row, leadingPos);
+      const senses = listSenseFields(row ?? [], leadingPos).map(field =>
+        decodeSense(field, findDefinition),
+      );
+      return row && senses.length > 0 && senses.every(sense => sense !== null)
+        ? decodeEntryRow(row, senses)
+        : null;
     },
     findFirstSense: (headword, leadingPos) => {
-      const row = entries.findRow(headword);
-      return row && decodeFirstSense(row, leadingPos);
+      const fields = listSenseFields(
+        entries.findRow(headword) ?? [],
+        leadingPos,
+      );
+      return fields.length > 0 ? decodeSense(fields[0], findDefinition) : null;
     },
     findPrefixMatches: prefix =>
       prefixMatches.findRow(prefix)?.slice(1) ?? null,

@@ -11,6 +11,7 @@ export interface SpellingBucket {
 
 const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
 const LETTER_COUNT = 26;
+const MAX_DIFFERENCE_COUNT = 4;
 
 /** Sets one bit for each of a to z in `word`. Other characters set none. */
 export const computeLetterMask = (word: string): number => {
@@ -29,9 +30,17 @@ export const isSpellingBucket = (value: unknown): value is SpellingBucket =>
   typeof value.words === 'string' &&
   Array.isArray(value.letterMasks);
 
+const countBits = (bits: number): number => {
+  let bitCount = 0;
+  for (let rest = bits; rest !== 0; rest &= rest - 1) {
+    bitCount++;
+  }
+  return bitCount;
+};
+
 /**
- * Returns a superset of the bucket's words within two edits of `word`. One edit removes at
- * most one distinct letter and adds at most one.
+ * Returns a superset of the bucket's words within two edits of `word`. One edit makes at most
+ * two of these differences: a letter added to the set, a letter removed, a change of length.
  */
 export const findWordsWithSimilarLetters = (
   {words, letterMasks}: SpellingBucket,
@@ -39,24 +48,24 @@ export const findWordsWithSimilarLetters = (
 ): string[] => {
   const wordCount = letterMasks.length;
   const wordLength = words.length / wordCount;
-  const presentLetters = computeLetterMask(word);
-  const absentLetters = ~presentLetters;
+  const maxDifferenceCount =
+    MAX_DIFFERENCE_COUNT - Math.abs(wordLength - word.length);
+  const letterMask = computeLetterMask(word);
   const similarWords: string[] = [];
-  // `bits & (bits - 1)` clears one bit. It is inline because this loop is the hot path.
   for (let index = 0; index < wordCount; index++) {
-    let addedLetters = letterMasks[index] & absentLetters;
-    addedLetters &= addedLetters - 1;
-    if (addedLetters & (addedLetters - 1)) {
-      continue;
+    // `bits & (bits - 1)` clears one bit. Clearing four inline rejects most words without a call.
+    let bits = letterMasks[index] ^ letterMask;
+    bits &= bits - 1;
+    bits &= bits - 1;
+    bits &= bits - 1;
+    if (
+      (bits & (bits - 1)) === 0 &&
+      countBits(letterMasks[index] ^ letterMask) <= maxDifferenceCount
+    ) {
+      similarWords.push(
+        words.slice(index * wordLength, (index + 1) * wordLength),
+      );
     }
-    let removedLetters = presentLetters & ~letterMasks[index];
-    removedLetters &= removedLetters - 1;
-    if (removedLetters & (removedLetters - 1)) {
-      continue;
-    }
-    similarWords.push(
-      words.slice(index * wordLength, (index + 1) * wordLength),
-    );
   }
   return similarWords;
 };

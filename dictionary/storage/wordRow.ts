@@ -6,8 +6,8 @@ export interface WordRecord extends WordFrequency {
   word: string;
   /** The entry that `word` opens, then its alternates. */
   headwords: string[];
-  /** For an inflected form, the part of speech to show first: verb for "running". */
-  leadingPos?: PartOfSpeech;
+  /** Empty for a proper name. For a form, those that produce it: only verb for "booked". */
+  partsOfSpeech: PartOfSpeech[];
   /** Offensive words and unattested forms are never suggested or completed. */
   isHidden: boolean;
 }
@@ -16,34 +16,49 @@ const LIST_SEPARATOR = '|';
 const RARE_FLAG = 'r';
 const HIDDEN_FLAG = 'h';
 
-/** A row stores an index into this list. */
-const LEADING_POS_VALUES: (PartOfSpeech | undefined)[] = [
-  undefined,
+const PARTS_OF_SPEECH: PartOfSpeech[] = [
   'noun',
   'verb',
   'adjective',
   'adverb',
+  'other',
 ];
 
+/** Every subset of the parts of speech. A row stores an index into this list. */
+const POS_SUBSETS = PARTS_OF_SPEECH.reduce<PartOfSpeech[][]>(
+  (subsets, pos) => [...subsets, ...subsets.map(subset => [...subset, pos])],
+  [[]],
+);
+
+const findSubsetIndex = (partsOfSpeech: PartOfSpeech[]): number =>
+  POS_SUBSETS.findIndex(subset =>
+    partsOfSpeech.every(pos => subset.includes(pos)),
+  );
+
+/** A row is: word, score, subset index and flags, then the headwords unless `word` is the only one. */
 export const encodeWordRow = (record: WordRecord): Row => {
-  const {word, score, isRare, isHidden, headwords, leadingPos} = record;
-  const flags = (isRare ? RARE_FLAG : '') + (isHidden ? HIDDEN_FLAG : '');
-  const row = [word, String(score), flags];
+  const {word, score, isRare, isHidden, headwords, partsOfSpeech} = record;
+  const attributes =
+    findSubsetIndex(partsOfSpeech) +
+    (isRare ? RARE_FLAG : '') +
+    (isHidden ? HIDDEN_FLAG : '');
+  const row = [word, String(score), attributes];
   const headwordList = headwords.join(LIST_SEPARATOR);
-  return headwordList === word
-    ? row
-    : [...row, headwordList, String(LEADING_POS_VALUES.indexOf(leadingPos))];
+  return headwordList === word ? row : [...row, headwordList];
 };
 
-// Array destructuring is avoided here: it is several times slower on Hermes.
+// Reads by index, since array destructuring compiles to a helper call on this hot path.
 export const decodeWordRow = (row: Row): WordRecord => {
-  const flags = row[2] ?? '';
+  const attributes = row[2] ?? '';
   return {
     word: row[0],
     score: Number(row[1]),
-    isRare: flags.includes(RARE_FLAG),
-    isHidden: flags.includes(HIDDEN_FLAG),
+    partsOfSpeech: POS_SUBSETS[parseInt(attributes, 10)] ?? [],
+    isRare: attributes.includes(RARE_FLAG),
+    isHidden: attributes.includes(HIDDEN_FLAG),
     headwords: row[3]?.split(LIST_SEPARATOR) ?? [row[0]],
-    leadingPos: LEADING_POS_VALUES[Number(row[4] ?? 0)],
   };
 };
+
+export const hasOwnEntry = ({word, headwords}: WordRecord): boolean =>
+  headwords[0] === word;

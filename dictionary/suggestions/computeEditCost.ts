@@ -5,11 +5,16 @@ const OMISSION_COST = 0.8;
 const TRANSPOSITION_COST = 0.7;
 const SIMILAR_SOUND_COST = 0.75;
 const DOUBLED_LETTER_COST = 0.5;
-const NON_LETTER_COST = 0.5;
+const NON_LETTER_COST = 0.6;
+const MERGE_OR_SPLIT_COST = 1.2;
 
 const SIMILAR_SOUND_GROUPS = ['aeiouy', 'csz', 'ckq', 'gj', 'mn'];
 
 const isLetter = (character: string) => character >= 'a' && character <= 'z';
+
+/** Recognizers read two narrow letters as one of these, and one of these as two narrow letters. */
+const isWideLetter = (character: string) =>
+  character === 'm' || character === 'w';
 
 const getSubstitutionCost = (actual: string, expected: string): number => {
   if (!isLetter(actual)) {
@@ -21,58 +26,74 @@ const getSubstitutionCost = (actual: string, expected: string): number => {
   return soundsSimilar ? SIMILAR_SOUND_COST : DEFAULT_COST;
 };
 
-const computeCostFrom = (
-  input: string,
-  candidate: string,
-  inputStart: number,
-  candidateStart: number,
-  editBudget: number,
-): number => {
-  const lengthDifference =
-    input.length - inputStart - (candidate.length - candidateStart);
-  if (lengthDifference > editBudget || -lengthDifference > editBudget) {
-    return Infinity;
+const getExtraCharacterCost = (input: string, index: number): number => {
+  if (!isLetter(input[index])) {
+    return NON_LETTER_COST;
   }
-  let i = inputStart;
-  let j = candidateStart;
-  while (i < input.length && input[i] === candidate[j]) {
-    i++;
-    j++;
-  }
-  if (i === input.length && j === candidate.length) {
-    return 0;
-  }
-  if (editBudget === 0 || i > input.length || j > candidate.length) {
-    return Infinity;
-  }
-  const budget = editBudget - 1;
-  const afterSubstitution = computeCostFrom(
-    input,
-    candidate,
-    i + 1,
-    j + 1,
-    budget,
-  );
-  const isTransposed =
-    input[i] === candidate[j + 1] && input[i + 1] === candidate[j];
-  return Math.min(
-    afterSubstitution === Infinity
-      ? Infinity
-      : afterSubstitution + getSubstitutionCost(input[i], candidate[j]),
-    computeCostFrom(input, candidate, i + 1, j, budget) +
-      (input[i] === input[i - 1] ? DOUBLED_LETTER_COST : DEFAULT_COST),
-    computeCostFrom(input, candidate, i, j + 1, budget) +
-      (candidate[j] === candidate[j - 1] ? DOUBLED_LETTER_COST : OMISSION_COST),
-    isTransposed
-      ? computeCostFrom(input, candidate, i + 2, j + 2, budget) +
-          TRANSPOSITION_COST
-      : Infinity,
-  );
+  return input[index] === input[index - 1] ? DOUBLED_LETTER_COST : DEFAULT_COST;
 };
+
+const getOmissionCost = (candidate: string, index: number): number =>
+  candidate[index] === candidate[index - 1]
+    ? DOUBLED_LETTER_COST
+    : OMISSION_COST;
 
 /**
  * The Damerau distance, with likely mistakes costing less than 1. Returns Infinity when it
  * takes more than `MAX_EDIT_COUNT` edits.
  */
-export const computeEditCost = (input: string, candidate: string): number =>
-  computeCostFrom(input, candidate, 0, 0, MAX_EDIT_COUNT);
+export const computeEditCost = (input: string, candidate: string): number => {
+  // With so few edits, trying each at the first mismatch is cheaper than filling a matrix.
+  const computeFrom = (i: number, j: number, editBudget: number): number => {
+    const lengthDifference = input.length - i - (candidate.length - j);
+    if (lengthDifference > editBudget || -lengthDifference > editBudget) {
+      return Infinity;
+    }
+    while (i < input.length && input[i] === candidate[j]) {
+      i++;
+      j++;
+    }
+    if (i === input.length && j === candidate.length) {
+      return 0;
+    }
+    if (editBudget === 0 || i > input.length || j > candidate.length) {
+      return Infinity;
+    }
+    const budget = editBudget - 1;
+    let cost = computeFrom(i + 1, j + 1, budget);
+    if (cost < Infinity) {
+      cost += getSubstitutionCost(input[i], candidate[j]);
+    }
+    const afterExtraCharacter = computeFrom(i + 1, j, budget);
+    if (afterExtraCharacter < cost) {
+      cost = Math.min(
+        cost,
+        afterExtraCharacter + getExtraCharacterCost(input, i),
+      );
+    }
+    const afterOmission = computeFrom(i, j + 1, budget);
+    if (afterOmission < cost) {
+      cost = Math.min(cost, afterOmission + getOmissionCost(candidate, j));
+    }
+    if (input[i] === candidate[j + 1] && input[i + 1] === candidate[j]) {
+      cost = Math.min(
+        cost,
+        computeFrom(i + 2, j + 2, budget) + TRANSPOSITION_COST,
+      );
+    }
+    if (isWideLetter(input[i])) {
+      cost = Math.min(
+        cost,
+        computeFrom(i + 1, j + 2, budget) + MERGE_OR_SPLIT_COST,
+      );
+    }
+    if (isWideLetter(candidate[j])) {
+      cost = Math.min(
+        cost,
+        computeFrom(i + 2, j + 1, budget) + MERGE_OR_SPLIT_COST,
+      );
+    }
+    return cost;
+  };
+  return computeFrom(0, 0, MAX_EDIT_COUNT);
+};

@@ -6,8 +6,9 @@ const OCR_CONFUSIONS = new Map([
   ['b', ['h']], ['c', ['e', 'o']], ['d', ['cl']], ['e', ['c']], ['f', ['t']],
   ['h', ['li', 'b']], ['i', ['l', 't']], ['l', ['i', 't']], ['m', ['rn', 'in', 'ni']],
   ['n', ['u', 'ri']], ['o', ['e']], ['t', ['f', 'l']], ['u', ['n', 'll', 'li']], ['v', ['y']],
-  ['cl', ['d']], ['ii', ['u', 'n']], ['in', ['m']], ['li', ['h', 'b']], ['ll', ['n', 'u']],
+  ['cl', ['d']], ['ii', ['u', 'n']], ['in', ['m']], ['li', ['h', 'b']], ['ll', ['n', 'u', 'h']],
   ['ni', ['m']], ['nn', ['m']], ['ri', ['n']], ['rn', ['m']], ['vv', ['w']], ['iii', ['m']],
+  ['ln', ['m']], ['nl', ['m']], ['tl', ['u', 'fl']], ['ti', ['u']], ['lt', ['h', 'n']],
 ]);
 const MAX_CONFUSION_LENGTH = 3;
 const MAX_CONFUSION_COUNT = 2;

@@ -4,6 +4,7 @@ import {computeEditCost, MAX_EDIT_COUNT} from './computeEditCost';
 import {listOcrCorrections} from './listOcrCorrections';
 
 const MAX_SUGGESTION_COUNT = 3;
+const MAX_WORD_LENGTH = 32;
 const OCR_CONFUSION_COST = 0.6;
 const COST_PER_FREQUENCY_POINT = 0.008;
 
@@ -39,11 +40,12 @@ const listOcrCandidates = (word: string): Candidate[] =>
     cost: confusionCount * OCR_CONFUSION_COST,
   }));
 
+/** Ranks by the cost of the mistakes, less a bonus for frequent words. */
 export const suggestHeadwords = (
   database: Database,
   word: string,
 ): string[] => {
-  if (!/[a-z]/.test(word) || word.length > 32) {
+  if (!/[a-z]/.test(word) || word.length > MAX_WORD_LENGTH) {
     return [];
   }
   const rankedHeadwords = [

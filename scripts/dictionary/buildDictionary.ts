@@ -1,5 +1,4 @@
 import path from 'node:path';
-import {encodeEntryRow} from '../../dictionary/storage/entryRow';
 import {encodeWordRow} from '../../dictionary/storage/wordRow';
 import {createLexicon} from './createLexicon';
 import {readIrregularForms} from './sources/readIrregularForms';
@@ -10,6 +9,7 @@ import {
 } from './sources/readSupplement';
 import {readWordNetSenses} from './sources/readWordNet';
 import {createEntries} from './tables/createEntries';
+import {createEntryRows} from './tables/createEntryRows';
 import {
   createFoodPhraseRows,
   createPrefixRows,
@@ -28,6 +28,7 @@ const DEFAULT_SHARD_LENGTH = 96_000;
 const lexicon = createLexicon({
   senses: [...readSupplementSenses(), ...readWordNetSenses()],
   irregularForms: readIrregularForms(),
+  falseForms: readSupplementList('false-forms'),
   scowlLevels: readScowlLevels(),
   pluralsWithOwnMeaning: readSupplementList('plurals-with-own-meaning').flat(),
   alwaysFoldedForms: readSupplementList('always-folded-forms').flat(),
@@ -35,12 +36,13 @@ const lexicon = createLexicon({
   offensiveWords: readSupplementList('offensive-words').flat(),
 });
 const records = createWordRecords(lexicon);
-const entries = createEntries(lexicon);
+const {entryRows, definitionRows} = createEntryRows(createEntries(lexicon));
 
 writeDataFiles(OUTPUT_DIRECTORY, {
   shards: {
     words: splitIntoShards(records.map(encodeWordRow), WORD_SHARD_LENGTH),
-    entries: splitIntoShards(entries.map(encodeEntryRow), DEFAULT_SHARD_LENGTH),
+    entries: splitIntoShards(entryRows, DEFAULT_SHARD_LENGTH),
+    definitions: splitIntoShards(definitionRows, DEFAULT_SHARD_LENGTH),
     prefixMatches: splitIntoShards(
       createPrefixRows(records),
       DEFAULT_SHARD_LENGTH,
@@ -53,5 +55,5 @@ writeDataFiles(OUTPUT_DIRECTORY, {
   spellingBuckets: createSpellingBuckets(records),
 });
 console.log(
-  `Built ${entries.length} entries and ${records.length} words into dictionary/data`,
+  `Built ${entryRows.length} entries and ${records.length} words into dictionary/data`,
 );

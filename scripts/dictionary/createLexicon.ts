@@ -14,10 +14,12 @@ import type {
 interface Sources {
   senses: SourceSense[];
   irregularForms: Inflection[];
+  /** Rows of a word and a base that it only resembles a form of: "bed", "be". */
+  falseForms: string[][];
   scowlLevels: ScowlLevels;
   pluralsWithOwnMeaning: string[];
   alwaysFoldedForms: string[];
-  /** Rows of a headword and the start of one of its definitions. */
+  /** Rows of a headword and the start of a definition. A headword alone means all its senses. */
   offensiveSenses: string[][];
   offensiveWords: string[];
 }
@@ -30,7 +32,7 @@ const mergeSenses = ({senses, offensiveSenses}: Sources): SensesByHeadword => {
       const rows = listedRows.get(sense.headword) ?? [];
       return labelOffensiveSense(
         sense,
-        rows.map(([, definitionStart]) => definitionStart),
+        rows.map(([, definitionStart = '']) => definitionStart),
       );
     });
   return new Map(
@@ -54,12 +56,13 @@ export const createLexicon = (sources: Sources): Lexicon => {
   const regularInflections = senseGroups.flatMap(senses =>
     generateInflections(senses, scowlLevels),
   );
+  const inflections = [...irregularInflections, ...regularInflections].filter(
+    ({form, base}) =>
+      !sources.falseForms.some(row => row[0] === form && row[1] === base),
+  );
   return {
     sensesByHeadword,
-    inflectionsByForm: groupBy(
-      [...irregularInflections, ...regularInflections],
-      ({form}) => form,
-    ),
+    inflectionsByForm: groupBy(inflections, ({form}) => form),
     scowlLevels,
     irregularForms: new Set(irregularInflections.map(({form}) => form)),
     pluralsWithOwnMeaning: new Set(sources.pluralsWithOwnMeaning),

@@ -2,7 +2,7 @@ import type {SourceSense} from '../types';
 import {isOffensiveSense} from './senseQueries';
 
 const OFFENSIVE_DEFINITION =
-  /^[^;]*\b(?:offensive|obscene|vulgar|derogatory|disparaging|coarse)\)? (?:terms?|names?|slang) for|^terms? of abuse for/;
+  /^[^;]*\b(?:offensive|obscene|vulgar|derogatory|coarse)\)? (?:terms?|names?|slang) for|^terms? of abuse for/;
 
 /** `listedDefinitions` holds the starts of the headword's definitions that need the label. */
 export const labelOffensiveSense = (

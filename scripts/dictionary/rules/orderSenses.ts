@@ -25,10 +25,12 @@ const getSupplementTier = ({source}: SourceSense): number => {
   return source === 'archaic' ? 2 : 1;
 };
 
-/** WordNet describes "basil" and "lentil" as plants first, but readers meet them as food. */
+/** WordNet describes "lentil" as a plant first. Unless that sense is more frequent, food leads. */
 const moveFoodBeforePlant = (senses: SourceSense[]): SourceSense[] => {
   const foodSense = senses.find(({topic}) => topic === 'food');
-  return foodSense && senses[0].topic === 'plant'
+  return foodSense &&
+    senses[0].topic === 'plant' &&
+    senses[0].tagCount <= foodSense.tagCount
     ? [foodSense, ...senses.filter(sense => sense !== foodSense)]
     : senses;
 };

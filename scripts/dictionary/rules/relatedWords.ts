@@ -1,38 +1,38 @@
 import {removeDuplicates, sortBy} from '../collections';
 import type {Lexicon, SourceSense} from '../types';
-import {getSenses, resolveHeadwords} from './lemmaMap';
+import {getSenses, isFamiliar} from './lexiconQueries';
+import {resolveHeadwords} from './resolveHeadwords';
 import {
   isOffensiveSense,
   isProperName,
   isSupplementSense,
+  sumTagCounts,
 } from './senseQueries';
 
 const MAX_RELATED_WORD_COUNT = 24;
 const MAX_SIMILAR_WORD_COUNT = 6;
-const MAX_FAMILIAR_LEVEL = 35;
 
-// A synonym's rank is the index of its sense plus these penalties.
-const SIMILAR_WORD_PENALTY = 0.75;
+/** With this many tags on a word, a sense that has none is negligible. */
+const WELL_ATTESTED_TAG_COUNT = 40;
+
+// A synonym's rank is the rank of its sense plus these penalties.
+const UNUSUAL_MEANING_PENALTY = 1.5;
 const SECONDARY_MEANING_PENALTY = 1;
-const UNFAMILIAR_WORD_PENALTY = 2.5;
-const OTHER_POS_PENALTY = 2;
+const UNFAMILIAR_WORD_PENALTY = 3;
+const SIMILAR_WORD_PENALTY = 1.75;
 
-/** "he" gets no synonyms from helium, nor "fairy" from the slur. */
-const selectOrdinarySenses = (senses: SourceSense[]): SourceSense[] =>
-  senses.filter(
+/** "he" gets no synonyms from helium, "in" none from inch, "fairy" none from the slur. */
+const selectOrdinarySenses = (senses: SourceSense[]): SourceSense[] => {
+  const isWellAttested = sumTagCounts(senses) >= WELL_ATTESTED_TAG_COUNT;
+  return senses.filter(
     sense =>
       !isSupplementSense(sense) &&
       !isOffensiveSense(sense) &&
-      (!isProperName(sense) || isProperName(senses[0])),
+      (sense.tagCount > 0 || !isWellAttested) &&
+      (!isProperName(sense) || isProperName(senses[0])) &&
+      (sense.pos === 'adverb' || senses[0].pos !== 'other'),
   );
-
-const findSameSense = (lexicon: Lexicon, word: string, sense: SourceSense) =>
-  getSenses(lexicon, word).find(
-    ({definition}) => definition === sense.definition,
-  );
-
-const isFamiliar = (lexicon: Lexicon, word: string): boolean =>
-  (lexicon.scowlLevels.get(word) ?? Infinity) <= MAX_FAMILIAR_LEVEL;
+};
 
 const removeSeparators = (word: string): string => word.replace(/[ .-]/g, '');
 
@@ -47,17 +47,28 @@ const selectLinks = (lexicon: Lexicon, headword: string, words: string[]) =>
     )
     .slice(0, MAX_RELATED_WORD_COUNT);
 
-const listSynonymPenalties = (lexicon: Lexicon, sense: SourceSense) => [
+/** A synonym that the corpus tags repeatedly in this sense has no penalty. */
+const computePenalty = (lexicon: Lexicon, synonymSense: SourceSense): number =>
+  synonymSense.tagCount > 2
+    ? 0
+    : UNUSUAL_MEANING_PENALTY +
+      (synonymSense.senseNumber === 1 ? 0 : SECONDARY_MEANING_PENALTY) +
+      (isFamiliar(lexicon, synonymSense.headword)
+        ? 0
+        : UNFAMILIAR_WORD_PENALTY);
+
+const listCandidates = (lexicon: Lexicon, sense: SourceSense) => [
   ...sense.synonyms.flatMap(word => {
-    const sameSense = findSameSense(lexicon, word, sense);
-    if (!sameSense || isOffensiveSense(sameSense)) {
-      return [];
-    }
-    const isUsual = sameSense.tagCount > 1;
-    const penalty =
-      (isUsual || sameSense.senseNumber === 1 ? 0 : SECONDARY_MEANING_PENALTY) +
-      (isUsual || isFamiliar(lexicon, word) ? 0 : UNFAMILIAR_WORD_PENALTY);
-    return {word, penalty, tagCount: sameSense.tagCount};
+    const synonymSense = getSenses(lexicon, word).find(
+      ({definition}) => definition === sense.definition,
+    );
+    return synonymSense && !isOffensiveSense(synonymSense)
+      ? {
+          word,
+          penalty: computePenalty(lexicon, synonymSense),
+          tagCount: synonymSense.tagCount,
+        }
+      : [];
   }),
   ...sense.similarWords
     .filter(word => isFamiliar(lexicon, word))
@@ -65,26 +76,27 @@ const listSynonymPenalties = (lexicon: Lexicon, sense: SourceSense) => [
     .map(word => ({word, penalty: SIMILAR_WORD_PENALTY, tagCount: 0})),
 ];
 
-/** Familiar words for the headword's main senses come first. */
+/** Familiar words for the headword's most frequent senses come first. */
 export const listSynonyms = (lexicon: Lexicon, headword: string): string[] => {
   const senses = selectOrdinarySenses(getSenses(lexicon, headword));
   const candidates = senses.flatMap((sense, senseIndex) => {
-    const senseRank =
-      senseIndex + (sense.pos === senses[0].pos ? 0 : OTHER_POS_PENALTY);
-    return listSynonymPenalties(lexicon, sense).map(candidate => ({
-      ...candidate,
-      rank: senseRank + candidate.penalty,
+    const senseRank = senseIndex / 2 - Math.log2(1 + sense.tagCount);
+    return listCandidates(lexicon, sense).map(({word, penalty, tagCount}) => ({
+      word,
+      sortKeys: [senseRank + penalty, -tagCount],
     }));
   });
-  const rankedWords = sortBy(candidates, ({rank, tagCount}) => [
-    rank,
-    -tagCount,
-  ]).map(({word}) => word);
+  const rankedWords = sortBy(candidates, ({sortKeys}) => sortKeys).map(
+    ({word}) => word,
+  );
   return selectLinks(lexicon, headword, rankedWords);
 };
 
 export const listAntonyms = (lexicon: Lexicon, headword: string): string[] => {
   const senses = selectOrdinarySenses(getSenses(lexicon, headword));
-  const antonyms = senses.flatMap(sense => sense.antonyms);
-  return selectLinks(lexicon, headword, antonyms);
+  return selectLinks(
+    lexicon,
+    headword,
+    senses.flatMap(sense => sense.antonyms),
+  );
 };

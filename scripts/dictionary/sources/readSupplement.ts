@@ -1,4 +1,4 @@
-import {existsSync, readdirSync} from 'node:fs';
+import {readdirSync} from 'node:fs';
 import path from 'node:path';
 import {SENSE_CLASSES} from '../../../dictionary/storage/entryRow';
 import {sortBy} from '../collections';
@@ -51,10 +51,7 @@ export const readSupplementSenses = (): SourceSense[] => {
 };
 
 export const readSupplementForms = (): Inflection[] =>
-  (existsSync(path.join(SUPPLEMENT_DIRECTORY, FORMS_FILE))
-    ? readTsv(path.join(SUPPLEMENT_DIRECTORY, FORMS_FILE))
-    : []
-  ).map(([form, base]) => ({
+  readTsv(path.join(SUPPLEMENT_DIRECTORY, FORMS_FILE)).map(([form, base]) => ({
     form,
     base,
   }));

@@ -93,6 +93,7 @@ const parseSense = (synsets: SynsetsById, indexLine: string): SourceSense => {
   const headwords = listHeadwords(synset);
   const wordNumber = headwords.indexOf(headword) + 1;
   const isAdjective = pos === 'adjective';
+  const isMainSense = Number(senseNumber) === 1;
   const isOffensive = findPointers(synset, USAGE_DOMAIN, wordNumber).some(
     ({targetId}) => OFFENSIVE_USAGE_IDS.includes(targetId),
   );
@@ -115,7 +116,9 @@ const parseSense = (synsets: SynsetsById, indexLine: string): SourceSense => {
     similarWords: isAdjective ? findSimilarAdjectives(synsets, synset) : [],
     antonyms: [
       ...findDirectAntonyms(synsets, synset, wordNumber),
-      ...(isAdjective ? findIndirectAntonyms(synsets, synset) : []),
+      ...(isAdjective && isMainSense
+        ? findIndirectAntonyms(synsets, synset)
+        : []),
     ],
   };
 };

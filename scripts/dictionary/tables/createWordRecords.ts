@@ -5,20 +5,26 @@ import {computeFrequency} from '../rules/computeFrequency';
 import {
   findProducingSenses,
   getSenses,
-  resolveHeadwords,
-} from '../rules/lemmaMap';
+  listBases,
+} from '../rules/lexiconQueries';
+import {resolveHeadwords} from '../rules/resolveHeadwords';
+import {isProperName} from '../rules/senseQueries';
 import type {Lexicon} from '../types';
 
-/** "booked" leads with the verb. Returns undefined when the entry's own order serves. */
-const findLeadingPos = (
+const listPartsOfSpeech = (
   lexicon: Lexicon,
-  form: string,
+  word: string,
   headword: string,
-): PartOfSpeech | undefined => {
-  const [firstSense] = findProducingSenses(lexicon, form, headword);
-  return firstSense === getSenses(lexicon, headword)[0]
-    ? undefined
-    : firstSense?.pos;
+): PartOfSpeech[] => {
+  const ownSenses = word === headword ? getSenses(lexicon, word) : [];
+  const bases = word === headword ? listBases(lexicon, word) : [headword];
+  const senses = [
+    ...ownSenses,
+    ...bases.flatMap(base => findProducingSenses(lexicon, word, base)),
+  ];
+  return removeDuplicates(
+    senses.filter(sense => !isProperName(sense)).map(({pos}) => pos),
+  );
 };
 
 const isAttested = (lexicon: Lexicon, word: string): boolean =>
@@ -31,7 +37,7 @@ const createWordRecord = (lexicon: Lexicon, word: string): WordRecord => {
   return {
     word,
     headwords,
-    leadingPos: findLeadingPos(lexicon, word, headwords[0]),
+    partsOfSpeech: listPartsOfSpeech(lexicon, word, headwords[0]),
     isHidden:
       !isAttested(lexicon, word) ||
       lexicon.offensiveWords.has(word) ||

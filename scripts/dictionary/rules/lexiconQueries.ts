@@ -1,0 +1,36 @@
+import {removeDuplicates, sortBy} from '../collections';
+import type {Lexicon, SourceSense} from '../types';
+import {sumTagCounts} from './senseQueries';
+
+const MAX_FAMILIAR_LEVEL = 35;
+
+export const isFamiliar = (lexicon: Lexicon, word: string): boolean =>
+  (lexicon.scowlLevels.get(word) ?? Infinity) <= MAX_FAMILIAR_LEVEL;
+
+export const getSenses = (lexicon: Lexicon, word: string): SourceSense[] =>
+  lexicon.sensesByHeadword.get(word) ?? [];
+
+/** Returns the senses of `base` in the parts of speech that produce `form`. */
+export const findProducingSenses = (
+  lexicon: Lexicon,
+  form: string,
+  base: string,
+): SourceSense[] => {
+  const inflections = lexicon.inflectionsByForm.get(form) ?? [];
+  return getSenses(lexicon, base).filter(sense =>
+    inflections.some(
+      inflection =>
+        inflection.base === base && (inflection.pos ?? sense.pos) === sense.pos,
+    ),
+  );
+};
+
+/** Returns the words that `form` is a form of, the most tagged first. */
+export const listBases = (lexicon: Lexicon, form: string): string[] => {
+  const inflections = lexicon.inflectionsByForm.get(form) ?? [];
+  return sortBy(removeDuplicates(inflections.map(({base}) => base)), base => [
+    -sumTagCounts(findProducingSenses(lexicon, form, base)),
+    lexicon.scowlLevels.get(base) ?? Infinity,
+    -base.length, // "tinged" is from "tinge" rather than "ting".
+  ]);
+};
