@@ -1,7 +1,7 @@
 import type {AppStore} from '../store/createAppStore';
 import {updateDevice} from '../store/device';
 import {selectSettings} from '../store/settings';
-import {resumeApp} from '../store/thunks/device';
+import {checkDevice} from '../store/thunks/device';
 import {showRoot} from '../store/thunks/navigation';
 import {verifyOwnership} from '../store/thunks/purchase';
 
@@ -14,7 +14,7 @@ export const launchApp = async (store: AppStore): Promise<void> => {
     return;
   }
   store.dispatch(verifyOwnership());
-  await store.dispatch(resumeApp());
+  await store.dispatch(checkDevice());
   if (selectSettings(store.getState()).tutorialDone) {
     store.dispatch(showRoot('Tabs'));
   } else {

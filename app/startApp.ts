@@ -1,9 +1,9 @@
 import {AppState} from 'react-native';
 import type {Services} from '../services/Services';
 import {createAppStore} from '../store/createAppStore';
-import {enterBackground} from '../store/device';
+import {enterBackground, enterForeground} from '../store/device';
 import {handleBackPress} from '../store/thunks/backButton';
-import {resumeApp} from '../store/thunks/device';
+import {checkDevice} from '../store/thunks/device';
 import {verifyOwnership} from '../store/thunks/purchase';
 import {launchApp} from './launchApp';
 import {registerViews} from './registerViews';
@@ -23,7 +23,8 @@ export const startApp = (services: Services): void => {
 
   AppState.addEventListener('change', status => {
     if (status === 'active') {
-      store.dispatch(resumeApp());
+      store.dispatch(enterForeground());
+      store.dispatch(checkDevice());
     } else if (status === 'background') {
       store.dispatch(enterBackground());
       store.flushStoredState();

@@ -18,6 +18,7 @@ interface Props {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
   glyph?: IconGlyph;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
@@ -26,6 +27,7 @@ export const Button: FC<Props> = ({
   label,
   variant = 'primary',
   glyph,
+  isDisabled,
   style,
   onPress,
 }) => {
@@ -34,6 +36,8 @@ export const Button: FC<Props> = ({
   return (
     <UiButton
       backgroundColor={colors[background]}
+      disabled={isDisabled}
+      disabledBackgroundColor={colors.textSecondary}
       activeOpacity={PRESSED_OPACITY}
       hitSlop={0}
       style={[styles.button, style]}

@@ -3,7 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {TEXT_STYLES} from '../../helpers/typography';
 import {ThemedText} from '../ThemedText';
 
-const MIN_FONT_SIZE = 15;
+const MIN_FONT_SIZE = 13;
 // The mean advance of a lowercase letter in Literata SemiBold, rounded up.
 const LETTER_WIDTH_EM = 0.6;
 

@@ -40,7 +40,7 @@ const createStyles = (colors: ColorTokens) =>
     tooltip: {
       position: 'absolute',
       alignItems: 'center',
-      width: 190,
+      width: 168,
       pointerEvents: 'none',
     },
     left: {right: 58, flexDirection: 'row'},

@@ -1,4 +1,4 @@
-import {enterForeground, updateDevice} from '../device';
+import {updateDevice} from '../device';
 import type {AsyncAppThunk} from '../rootState';
 
 const checkVoice =
@@ -11,10 +11,9 @@ const checkVoice =
  * Rechecks what the user can change in the system settings. Resolves once the
  * camera permission is known, without waiting for the speech engine.
  */
-export const resumeApp =
+export const checkDevice =
   (): AsyncAppThunk =>
   async (dispatch, _getState, {cameraPermission}) => {
-    dispatch(enterForeground());
     dispatch(checkVoice());
     dispatch(
       updateDevice({cameraPermission: await cameraPermission.checkStatus()}),

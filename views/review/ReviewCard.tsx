@@ -1,6 +1,12 @@
 import {useMemo, useRef, useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
-import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {ThemedText} from '../../components/ThemedText';
 import {Headword} from '../../components/words/Headword';
@@ -18,6 +24,7 @@ import {Meaning} from './Meaning';
 import {messages} from './messages';
 
 const CARD_PADDING = 24;
+const SHORT_SCREEN_HEIGHT = 568;
 
 interface Props {
   item: VocabItem;
@@ -29,6 +36,10 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
   const {dictionary} = useServices();
   const styles = useThemedStyles(createStyles);
   const paddingBottom = useBottomInset();
+  // A fixed offset, unlike centering, keeps the word still when the meaning appears.
+  const paddingTop =
+    CARD_PADDING +
+    Math.max(0, useWindowDimensions().height - SHORT_SCREEN_HEIGHT) / 3;
   const scrollViewRef = useRef<ScrollView>(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const entry = useMemo(
@@ -49,7 +60,7 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
         }>
         <Pressable
           accessible={false}
-          style={styles.content}
+          style={[styles.content, {paddingTop}]}
           onPress={revealMeaning}>
           <View style={styles.word}>
             <Headword
@@ -112,14 +123,11 @@ const createStyles = (colors: ColorTokens) =>
     scrollContent: {flexGrow: 1},
     content: {
       flexGrow: 1,
-      justifyContent: 'center',
       gap: 18,
       padding: CARD_PADDING,
     },
     word: {alignItems: 'center'},
-    // The minimum height keeps the word still when the meaning replaces the prompt.
     answer: {
-      minHeight: '42%',
       marginTop: 8,
       paddingTop: 26,
       borderTopWidth: 1,

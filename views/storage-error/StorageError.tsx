@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/controls/Button';
 import {MessagePanel} from '../../components/layout/MessagePanel';
@@ -7,11 +7,19 @@ import {commonMessages} from '../../components/messages';
 import {messages} from './messages';
 
 interface Props {
-  onRetry(): void;
+  onRetry(): Promise<void>;
 }
 
 export const StorageError: FC<Props> = ({onRetry}) => {
   const {formatMessage} = useIntl();
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  const retryLaunch = async () => {
+    setIsRetrying(true);
+    await onRetry();
+    setIsRetrying(false);
+  };
+
   return (
     <Screen>
       <MessagePanel
@@ -20,7 +28,8 @@ export const StorageError: FC<Props> = ({onRetry}) => {
         description={formatMessage(messages.description)}>
         <Button
           label={formatMessage(commonMessages.tryAgain)}
-          onPress={onRetry}
+          isDisabled={isRetrying}
+          onPress={retryLaunch}
         />
       </MessagePanel>
     </Screen>

@@ -47,7 +47,7 @@ export const TutorialCard: FC<Props> = ({
       <ThemedText role="heading" variant="title" isCentered>
         {title}
       </ThemedText>
-      <ThemedText variant="definition" color="textSecondary" isCentered>
+      <ThemedText variant="body" color="textSecondary" isCentered>
         {description}
       </ThemedText>
     </ScrollView>
