@@ -2,7 +2,7 @@ import {removeAccents} from '../normalizeWord';
 
 const NON_LETTER = /[^a-z]/;
 const OUTER_PUNCTUATION = /^["'“«([.…]+|["'”»)\].…,;:!?*]+$/g;
-const CLITIC = /(..)(?:'(?:s|d|ll|re|ve)|n't)$/;
+const CLITIC = /(..)(?:'(?:s|ll|re|ve)|n't)$/;
 
 /** Removes a possessive or a contraction: "curate's" and "curate'll" give "curate". */
 export const removeClitic = (word: string): string =>

@@ -3,7 +3,7 @@ import {hasOwnEntry, type WordRecord} from '../storage/wordRow';
 import type {LookupResult, PartOfSpeech, WordSummary} from '../types';
 import {resolveWord} from './resolveWord';
 
-/** A form leads with the senses that it can be: "watered" shows the verb "water" first. */
+/** A form leads with the senses that it can be: "housed" shows the verb "house" first. */
 const getLeadingPos = (record: WordRecord): PartOfSpeech[] =>
   hasOwnEntry(record) ? [] : record.partsOfSpeech;
 
@@ -22,8 +22,13 @@ export const lookUpWord = (database: Database, word: string): LookupResult => {
     };
   }
   const {record, matchType, parts} = match;
-  const isForm = !hasOwnEntry(record) && parts.length === 0;
-  const formEntry = isForm ? database.findEntry(record.word, []) : null;
+  if (parts.length > 0) {
+    // The alternates of "elected" are not those of "unelected".
+    return {entry, matchType, alternateHeadwords: [], parts, formSenses: []};
+  }
+  const formEntry = hasOwnEntry(record)
+    ? null
+    : database.findEntry(record.word, []);
   return {
     entry,
     matchType,

@@ -45,6 +45,9 @@ const createRuleMatcher =
   };
 
 const matchJoinedPhrase: Matcher = (database, word) => {
+  if (/[ -]/.test(word)) {
+    return null;
+  }
   const phrase = listSplitSpellings(word).find(spelling =>
     findWordOrPhrase(database, spelling),
   );

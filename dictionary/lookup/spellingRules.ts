@@ -10,13 +10,13 @@ export type SpellingRule = [
 /** The forms of every verb are stored, so -ed and -ing only need stripping from nouns. */
 export const SUFFIX_STRIPPING_RULES: SpellingRule[] = [
   [/(...)ies$/, '$1y', ['noun', 'adjective']], // tinies
-  [/(..(?:[sxz]|[cs]h))es$/, '$1', ['noun', 'adjective']],
+  [/(..(?:[sxz]|[cs]h))es$/, '$1', ['noun', 'adjective']], // freshes
   [/(..[^s'])s$/, '$1', ['noun', 'adjective', 'other']], // renewables
   [/(..ing)s$/, '$1', ['verb']], // imaginings
   [/(...)ied$/, '$1y', ['noun']], // sallied
   [/(...)(?:ed|ing)$/, '$1e', ['noun']], // moustached
   [/(...[^e])(?:ed|ing)$/, '$1', ['noun']], // turreted
-  [/([^aeiou][aeiou])([^aeiou])\2(?:ed|ing)$/, '$1$2', ['noun']], // bibbed
+  [/([^aeiou][aeiou])([^aeiou])\2(?:ed|ing)$/, '$1$2', ['noun']], // gigging
   [/(...)ily$/, '$1y', ['adjective']], // chalkily
   [/(..b)ly$/, '$1le', ['adjective']], // sustainably
   [/(..ic)ally$/, '$1', ['adjective']], // acrobatically
@@ -29,18 +29,17 @@ export const ABBREVIATION_RULES: SpellingRule[] = [
 ];
 
 export const WORD_SEPARATOR_RULES: SpellingRule[] = [
-  [/\b[ -]\b/g, ''], // to-morrow
-  [/\b-\b/g, ' '], // ice-cream
+  [/\b[ -]\b/g, ''], // arm-chair
+  [/\b-\b/g, ' '], // post-office
   [/ /g, '-'], // mother in law
 ];
 
 export const BRITISH_SPELLING_RULES: SpellingRule[] = [
-  [/([aeiou].*[bcdghilmnprtv])our/, '$1or'], // savourless
-  [/(...[iy])s(e[drs]?|ers|ing|ingly|ations?|able)$/, '$1z$2'], // monetised
-  [/(..[bght])re(s?)$/, '$1er$2'], // nanometres
-  [/(fen|ten|cen)ce(s?|less)$/, '$1se$2'], // offenceless
+  [/([aeiou].*[bcdghilmnprtv])our/, '$1or'], // colourfast
+  [/(...[iy])s(e[drs]?|ers|ing|ingly|ations?|able)$/, '$1z$2'], // analysable
+  [/(..[bght])re(s?)$/, '$1er$2'], // micrometre
   [/(..[aeiou])ll(ed|ing|ers?|ous|ously)$/, '$1l$2'], // mislabelled
-  [/[ao]e([dmost].)/, 'e$1'], // haematocrit
+  [/[ao]e([dmost].)/, 'e$1'], // oestrous
   [/exion(s?)$/, 'ection$1'], // deflexion
 ];
 
@@ -54,8 +53,9 @@ export const ARCHAIC_ENDING_RULES: SpellingRule[] = [
 
 export const ELISION_RULES: SpellingRule[] = [
   [/(..)in$/, '$1ing'], // mornin
-  [/(..)'d$/, '$1ed'], // lov'd
-  [/(..)'([nr])/, '$1e$2'], // heav'n
+  [/(..)'d$/, '$1ed'], // hop'd
+  [/(..)'d$/, '$1'], // somebody'd
+  [/(..)'([nr])/, '$1e$2'], // wand'ring
 ];
 
 const MIN_JOINED_PART_LENGTH = 3;

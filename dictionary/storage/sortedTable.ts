@@ -66,8 +66,12 @@ export const openSortedTable = (
   firstKeys: string[],
   shardLoaders: FileLoader[],
 ): SortedTable => {
-  const readShard = (shardIndex: number): string =>
-    readDataFile(shardLoaders[shardIndex], isString) ?? '';
+  const loadedShards = new Array<string | undefined>(firstKeys.length);
+  const readShard = (shardIndex: number): string => {
+    loadedShards[shardIndex] ??=
+      readDataFile(shardLoaders[shardIndex], isString) ?? '';
+    return loadedShards[shardIndex];
+  };
 
   const findRow = (key: string): Row | null => {
     const shard = readShard(findShardIndex(firstKeys, key));

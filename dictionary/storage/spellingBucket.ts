@@ -1,71 +1,79 @@
 /* eslint-disable no-bitwise -- A letter mask is a bit set. */
 import {isObject} from './dataSource';
 
-/** Every suggestible word of one length. */
+/** Every suggestible word of one length, sorted by `getGroupIndex`. */
 export interface SpellingBucket {
   /** The words, concatenated without separators. */
   words: string;
   /** `computeLetterMask` of each word. */
   letterMasks: number[];
+  /** For each group, the index after its last word. */
+  groupEnds: number[];
 }
 
-const FIRST_LETTER_CODE = 'a'.charCodeAt(0);
-const LETTER_COUNT = 26;
+/** In bit order. The most frequent letters come first, since they divide words most evenly. */
+const LETTERS = 'eaisrntolcdupmghbyfvkwzxqj';
+
+/** Words that agree on the first eight letters of `LETTERS` form a group. */
+export const GROUP_COUNT = 256;
+
 const MAX_DIFFERENCE_COUNT = 4;
 
 /** Sets one bit for each of a to z in `word`. Other characters set none. */
-export const computeLetterMask = (word: string): number => {
-  let letterMask = 0;
-  for (let index = 0; index < word.length; index++) {
-    const letterIndex = word.charCodeAt(index) - FIRST_LETTER_CODE;
-    if (letterIndex >= 0 && letterIndex < LETTER_COUNT) {
-      letterMask |= 1 << letterIndex;
-    }
-  }
-  return letterMask;
-};
+export const computeLetterMask = (word: string): number =>
+  word.split('').reduce((letterMask, character) => {
+    const bitIndex = LETTERS.indexOf(character);
+    return bitIndex === -1 ? letterMask : letterMask | (1 << bitIndex);
+  }, 0);
+
+export const getGroupIndex = (letterMask: number): number =>
+  letterMask % GROUP_COUNT;
+
+/** The number of set bits in each 9-bit value. A lookup is much faster than a loop on Hermes. */
+const BIT_COUNTS = [0];
+for (let bits = 1; bits < 1 << 9; bits++) {
+  BIT_COUNTS.push(BIT_COUNTS[bits >> 1] + (bits & 1));
+}
 
 export const isSpellingBucket = (value: unknown): value is SpellingBucket =>
   isObject(value) &&
   typeof value.words === 'string' &&
-  Array.isArray(value.letterMasks);
-
-const countBits = (bits: number): number => {
-  let bitCount = 0;
-  for (let rest = bits; rest !== 0; rest &= rest - 1) {
-    bitCount++;
-  }
-  return bitCount;
-};
+  Array.isArray(value.letterMasks) &&
+  Array.isArray(value.groupEnds);
 
 /**
- * Returns a superset of the bucket's words within two edits of `word`. One edit makes at most
- * two of these differences: a letter added to the set, a letter removed, a change of length.
+ * Returns a superset of the bucket's words within Damerau distance 2 of `word`. One edit makes at
+ * most two of these differences: a letter added to the set, a letter removed, a change of length.
  */
 export const findWordsWithSimilarLetters = (
-  {words, letterMasks}: SpellingBucket,
+  {words, letterMasks, groupEnds}: SpellingBucket,
   word: string,
 ): string[] => {
-  const wordCount = letterMasks.length;
-  const wordLength = words.length / wordCount;
+  const wordLength = words.length / letterMasks.length;
   const maxDifferenceCount =
     MAX_DIFFERENCE_COUNT - Math.abs(wordLength - word.length);
   const letterMask = computeLetterMask(word);
+  const ownGroupIndex = getGroupIndex(letterMask);
   const similarWords: string[] = [];
-  for (let index = 0; index < wordCount; index++) {
-    // `bits & (bits - 1)` clears one bit. Clearing four inline rejects most words without a call.
-    let bits = letterMasks[index] ^ letterMask;
-    bits &= bits - 1;
-    bits &= bits - 1;
-    bits &= bits - 1;
-    if (
-      (bits & (bits - 1)) === 0 &&
-      countBits(letterMasks[index] ^ letterMask) <= maxDifferenceCount
-    ) {
-      similarWords.push(
-        words.slice(index * wordLength, (index + 1) * wordLength),
-      );
+  let groupStart = 0;
+  for (let groupIndex = 0; groupIndex < GROUP_COUNT; groupIndex++) {
+    const groupEnd = groupEnds[groupIndex];
+    const remainingCount =
+      maxDifferenceCount - BIT_COUNTS[groupIndex ^ ownGroupIndex];
+    if (remainingCount >= 0) {
+      for (let index = groupStart; index < groupEnd; index++) {
+        const otherBits = (letterMasks[index] ^ letterMask) >> 8;
+        if (
+          BIT_COUNTS[otherBits & 0x1ff] + BIT_COUNTS[otherBits >> 9] <=
+          remainingCount
+        ) {
+          similarWords.push(
+            words.slice(index * wordLength, (index + 1) * wordLength),
+          );
+        }
+      }
     }
+    groupStart = groupEnd;
   }
   return similarWords;
 };

@@ -6,7 +6,7 @@ export interface WordRecord extends WordFrequency {
   word: string;
   /** The entry that `word` opens, then its alternates. */
   headwords: string[];
-  /** Empty for a proper name. For a form, those that produce it: only verb for "booked". */
+  /** Empty for a proper name. For a form, those that produce it: only verb for "housed". */
   partsOfSpeech: PartOfSpeech[];
   /** Offensive words and unattested forms are never suggested or completed. */
   isHidden: boolean;

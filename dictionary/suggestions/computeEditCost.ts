@@ -1,4 +1,4 @@
-export const MAX_EDIT_COUNT = 2;
+const MAX_EDIT_COUNT = 2;
 
 const DEFAULT_COST = 1;
 const OMISSION_COST = 0.8;

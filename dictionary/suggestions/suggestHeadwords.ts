@@ -1,10 +1,11 @@
 import type {Database} from '../storage/openDatabase';
 import {findWordsWithSimilarLetters} from '../storage/spellingBucket';
-import {computeEditCost, MAX_EDIT_COUNT} from './computeEditCost';
+import {computeEditCost} from './computeEditCost';
 import {listOcrCorrections} from './listOcrCorrections';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_WORD_LENGTH = 32;
+const LENGTH_DIFFERENCES = [-2, -1, 0, 1, 2];
 const OCR_CONFUSION_COST = 0.6;
 const COST_PER_FREQUENCY_POINT = 0.008;
 
@@ -13,24 +14,25 @@ interface Candidate {
   cost: number;
 }
 
+/** A word is seldom wrong at both ends, and this check spares most of the edit cost calls. */
+const sharesFirstOrLastLetter = (first: string, second: string): boolean =>
+  first[0] === second[0] ||
+  first[first.length - 1] === second[second.length - 1];
+
 const listEditCandidates = (database: Database, word: string): Candidate[] => {
   const candidates: Candidate[] = [];
-  const maxLength = word.length + MAX_EDIT_COUNT;
-  for (
-    let length = word.length - MAX_EDIT_COUNT;
-    length <= maxLength;
-    length++
-  ) {
-    const bucket = database.findSpellingBucket(length);
-    for (const spelling of bucket
-      ? findWordsWithSimilarLetters(bucket, word)
-      : []) {
-      const cost = computeEditCost(word, spelling);
+  LENGTH_DIFFERENCES.forEach(lengthDifference => {
+    const bucket = database.findSpellingBucket(word.length + lengthDifference);
+    const spellings = bucket ? findWordsWithSimilarLetters(bucket, word) : [];
+    spellings.forEach(spelling => {
+      const cost = sharesFirstOrLastLetter(word, spelling)
+        ? computeEditCost(word, spelling)
+        : Infinity;
       if (cost < Infinity) {
         candidates.push({spelling, cost});
       }
-    }
-  }
+    });
+  });
   return candidates;
 };
 

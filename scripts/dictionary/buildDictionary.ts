@@ -10,11 +10,9 @@ import {
 import {readWordNetSenses} from './sources/readWordNet';
 import {createEntries} from './tables/createEntries';
 import {createEntryRows} from './tables/createEntryRows';
-import {
-  createFoodPhraseRows,
-  createPrefixRows,
-  createSpellingBuckets,
-} from './tables/createIndexes';
+import {createFoodPhraseRows} from './tables/createFoodPhraseRows';
+import {createPrefixRows} from './tables/createPrefixRows';
+import {createSpellingBuckets} from './tables/createSpellingBuckets';
 import {createWordRecords} from './tables/createWordRecords';
 import {splitIntoShards} from './tables/splitIntoShards';
 import {writeDataFiles} from './writeDataFiles';

@@ -11,7 +11,7 @@ import type {
   SourceSense,
 } from './types';
 
-interface Sources {
+export interface Sources {
   senses: SourceSense[];
   irregularForms: Inflection[];
   /** Rows of a word and a base that it only resembles a form of: "bed", "be". */

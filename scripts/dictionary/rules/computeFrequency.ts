@@ -31,15 +31,12 @@ const estimateLevel = (senses: SourceSense[]): number => {
   return senses.every(isProperName) ? PROPER_NAME_LEVEL : UNATTESTED_LEVEL;
 };
 
-/** The frequency sources undercount "wifi", "Mr" and "oops". */
-const isEverydaySense = ({
-  source,
-  wordClass,
-  usageLabel,
-}: SourceSense): boolean =>
-  source === 'modern' ||
-  wordClass === 'abbreviation' ||
-  (wordClass === 'interjection' && usageLabel !== 'archaic');
+/** The frequency sources predate "wifi", and undercount "Mr" and "oops". */
+const isUndercounted = (senses: SourceSense[]): boolean =>
+  senses.every(sense => sense.source === 'modern' || isProperName(sense)) ||
+  (senses[0].source !== 'archaic' &&
+    (senses[0].wordClass === 'abbreviation' ||
+      senses[0].wordClass === 'interjection'));
 
 export const computeFrequency = (
   lexicon: Lexicon,
@@ -69,6 +66,6 @@ export const computeFrequency = (
       Math.min(level, ...baseLevels) >= MIN_RARE_LEVEL &&
       sumTagCounts(senses) <= MAX_RARE_TAG_COUNT &&
       !senses.every(isProperName) &&
-      !senses.some(isEverydaySense),
+      !isUndercounted(senses),
   };
 };

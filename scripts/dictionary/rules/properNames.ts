@@ -10,10 +10,10 @@ const isScientificName = ({spelling, topic}: SourceSense): boolean =>
   (topic === 'plant' || topic === 'animal') &&
   (TAXONOMIC_RANK.test(spelling) || LATIN_BINOMIAL.test(spelling));
 
-/** True for "Abraham Lincoln" and "Quercus alba"; false for "French toast" and "Achilles tendon". */
+/** True for "Abraham Lincoln" and "Quercus alba"; false for "French toast" and "Great Dane". */
 export const isMultiWordProperName = (sense: SourceSense): boolean =>
   sense.headword.includes(' ') &&
   sense.topic !== 'food' &&
   (sense.isInstance ||
     isScientificName(sense) ||
-    CAPITALIZED_FIRST_AND_LAST_WORD.test(sense.spelling));
+    (!sense.topic && CAPITALIZED_FIRST_AND_LAST_WORD.test(sense.spelling)));

@@ -1,16 +1,22 @@
 import {isVowel} from './convertToIpa';
 
+/** Many speakers say caught as cot, marry as merry, and either vowel in hero. */
+const applyVowelMergers = (arpabet: string): string =>
+  arpabet
+    .replace(/AO/g, 'AA')
+    .replace(/AE(?=\d R)/g, 'EH')
+    .replace(/IY(?=\d R)/g, 'IH');
+
 /** Heteronyms differ in one of these features. Weak forms and accents differ in others. */
 const getDistinctiveFeatures = (arpabet: string): string => {
-  const vowels = arpabet.split(' ').filter(isVowel);
+  const vowels = applyVowelMergers(arpabet).split(' ').filter(isVowel);
   const stressIndex = Math.max(
     vowels.findIndex(vowel => vowel.endsWith('1')),
     0,
   );
   return JSON.stringify({
     stressIndex, // record
-    // Many speakers merge AO with AA: caught, cot.
-    stressedVowel: vowels[stressIndex]?.slice(0, -1).replace('AO', 'AA'), // lead
+    stressedVowel: vowels[stressIndex]?.slice(0, -1), // lead
     endsVoiced: /(?:Z|DH)$/.test(arpabet), // close
     endsInLongAte: /EY\d T$/.test(arpabet), // separate
   });
