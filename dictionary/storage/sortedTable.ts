@@ -3,7 +3,7 @@ import {type FileLoader, readDataFile} from './dataSource';
 /** A row's fields. The first is its key. */
 export type Row = string[];
 
-export interface SortedTable {
+interface SortedTable {
   findRow(key: string): Row | null;
   findRowsByPrefix(prefix: string): Row[];
 }

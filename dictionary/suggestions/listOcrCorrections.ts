@@ -13,7 +13,7 @@ const OCR_CONFUSIONS = new Map([
 const MAX_CONFUSION_LENGTH = 3;
 const MAX_CONFUSION_COUNT = 2;
 
-export interface OcrCorrection {
+interface OcrCorrection {
   spelling: string;
   confusionCount: number;
 }

@@ -12,12 +12,6 @@ interface DictionaryData {
   spellingBuckets: SpellingBucket[];
 }
 
-// With this declaration beside the module, tsc never opens the files that it requires.
-const MODULE_DECLARATION = `import type {DataSource} from '../storage/dataSource';
-
-export const bundledDataSource: DataSource;
-`;
-
 const createManifest = (data: DictionaryData) => {
   const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');
   return {
@@ -49,15 +43,17 @@ const createDataFiles = (data: DictionaryData): Map<string, string> => {
     const contents = data.shards[tableName].map(({content}) => content);
     return `${tableName}: ${addJsonFiles(tableName, contents)}`;
   });
-  const moduleSource = `exports.bundledDataSource = {
+  // In a TypeScript module, tsc does not open the files that `require` names.
+  const moduleSource = `import type {DataSource} from '../storage/dataSource';
+
+export const bundledDataSource: DataSource = {
 loadManifest: ${addJsonFile('manifest', createManifest(data))},
 shardLoaders: {${shardLoaders.join(',\n')}},
 spellingBucketLoaders: ${addJsonFiles('spellings', data.spellingBuckets)},
 };
 `;
   return files
-    .set('bundledDataSource.js', moduleSource)
-    .set('bundledDataSource.d.ts', MODULE_DECLARATION)
+    .set('bundledDataSource.ts', moduleSource)
     .set('notices.json', JSON.stringify(readNotices()));
 };
 

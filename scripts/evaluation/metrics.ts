@@ -3,7 +3,7 @@ import type {Dictionary} from '../../dictionary/types';
 type Row = string[];
 
 /** A percentage by metric name. */
-export type Scores = Record<string, number>;
+type Scores = Record<string, number>;
 
 const computePercentage = <Item>(
   items: Item[],

@@ -1,4 +1,4 @@
-export interface Pointer {
+interface Pointer {
   symbol: string;
   targetId: string;
   /** 1-based index into the synset's words; 0 when the pointer links whole synsets. */
