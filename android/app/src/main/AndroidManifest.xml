@@ -34,11 +34,13 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:allowBackup,android:supportsRtl">
 
+        <!-- With singleTask, returning from a banking app through the launcher would close
+             Google Play's payment sheet and cancel the purchase. -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
-            android:launchMode="singleTask"
+            android:launchMode="singleTop"
             android:screenOrientation="portrait"
             android:theme="@style/LaunchTheme"
             android:windowSoftInputMode="adjustResize">
