@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+import Tts from 'react-native-tts';
 import {tts} from '../tests/mocks/tts';
 import {describeOnPlatform} from '../tests/setup/describeOnPlatform';
 import {createSpeech} from './createSpeech';
@@ -46,6 +48,16 @@ it('cancels a request that has not started speaking', async () => {
 
 it('has no voice when none is English', async () => {
   tts.voices = tts.voices.filter(voice => voice.language === 'fr-FR');
+
+  expect(await createSpeech().hasVoice()).toBe(false);
+});
+
+it('has no voice when configuring the voice fails', async () => {
+  const methodName = Platform.select({
+    ios: 'setDefaultLanguage',
+    android: 'setDefaultVoice',
+  });
+  jest.spyOn(Tts, methodName).mockRejectedValueOnce(new Error('not_found'));
 
   expect(await createSpeech().hasVoice()).toBe(false);
 });

@@ -1,5 +1,5 @@
 import {Platform} from 'react-native';
-import Tts, {type Voice} from 'react-native-tts';
+import Tts from 'react-native-tts';
 import type {Speech} from '../services/Services';
 import {selectVoice} from './selectVoice';
 
@@ -12,16 +12,6 @@ const IOS_EVENT_NAMES = [
   'tts-cancel',
 ] as const;
 
-const listVoices = async (): Promise<Voice[]> => {
-  try {
-    await Tts.getInitStatus();
-  } catch {
-    // Android rejects with "no_engine" when no speech engine is installed.
-    return [];
-  }
-  return Tts.voices();
-};
-
 const configureIosSynthesizer = async (language: string): Promise<void> => {
   // The voice list includes novelty voices; a language selects the system's default.
   await Tts.setDefaultLanguage(language);
@@ -32,8 +22,9 @@ const configureIosSynthesizer = async (language: string): Promise<void> => {
 
 /** Resolves to false when no offline English voice is installed. */
 const configureVoice = async (): Promise<boolean> => {
+  await Tts.getInitStatus();
   const deviceLocale = new Intl.DateTimeFormat().resolvedOptions().locale;
-  const voice = selectVoice(await listVoices(), deviceLocale);
+  const voice = selectVoice(await Tts.voices(), deviceLocale);
   if (voice === undefined) {
     return false;
   }
@@ -51,7 +42,8 @@ export const createSpeech = (): Speech => {
 
   // A negative result is not cached, because the user can install a voice.
   const hasVoice = async (): Promise<boolean> => {
-    isVoiceConfigured ||= await configureVoice();
+    // `Tts` rejects when no engine is installed or the engine cannot load the voice.
+    isVoiceConfigured ||= await configureVoice().catch(() => false);
     return isVoiceConfigured;
   };
 
