@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, useState, type FC} from 'react';
+import {useEffect, useImperativeHandle, useRef, useState, type FC} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import {
   Camera,
@@ -44,10 +44,23 @@ export const CameraPreview: FC<CameraPreviewProps> = ({
 
   useCameraControls(runningController, zoom * mainLensZoom, isTorchOn);
 
+  // A ref, because the session can stop while `captureImage` awaits the focus.
+  const canCaptureRef = useRef(false);
+  useEffect(() => {
+    canCaptureRef.current = isActive && runningController !== undefined;
+    return () => {
+      canCaptureRef.current = false;
+    };
+  }, [isActive, runningController]);
+
   useImperativeHandle(ref, () => ({
     captureImage: async ({focusPoint, guideRect, viewSize}) => {
       if (focusPoint && cameraRef.current && device.supportsFocusMetering) {
         await focusCamera(cameraRef.current, focusPoint);
+      }
+      // On an inactive connection, AVFoundation raises an exception that Swift cannot catch.
+      if (!canCaptureRef.current) {
+        throw new Error('The camera session is not running');
       }
       return captureCroppedImage(photoOutput, guideRect, viewSize);
     },

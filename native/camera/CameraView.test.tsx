@@ -208,6 +208,33 @@ describe('captureImage', () => {
     await expect(captureImage(REQUEST)).rejects.toThrow('Failed to capture');
   });
 
+  it('rejects before the session starts', async () => {
+    camera.isBusy = true;
+    const {captureImage} = await renderCamera();
+
+    await expect(captureImage(REQUEST)).rejects.toThrow(
+      'The camera session is not running',
+    );
+  });
+
+  it('rejects when isActive becomes false during focusing', async () => {
+    const {captureImage, updatePropsSync} = await renderCamera();
+    const capture = captureImage(FOCUSED_REQUEST);
+
+    updatePropsSync({isActive: false});
+
+    await expect(capture).rejects.toThrow('The camera session is not running');
+  });
+
+  it('rejects when the view unmounts during focusing', async () => {
+    const {captureImage} = await renderCamera();
+    const capture = captureImage(FOCUSED_REQUEST);
+
+    screen.unmount();
+
+    await expect(capture).rejects.toThrow('The camera session is not running');
+  });
+
   it('focuses on focusPoint', async () => {
     const {captureImage} = await renderCamera();
 
