@@ -28,6 +28,9 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For text that shares its line, or that does not scroll. */
+export const MAX_COMPACT_FONT_SCALE = 1.5;
+
 /** For text in a control of fixed size. */
 export const MAX_CONTROL_FONT_SCALE = 1.2;
 

@@ -1,9 +1,14 @@
-import {StyleSheet, View} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type TextStyle,
+} from 'react-native';
 import UiSegmentedControl from 'react-native-ui-lib/segmentedControl';
 import type {ColorTokens} from '../../helpers/colors';
 import {MIN_TARGET_SIZE, RADII} from '../../helpers/layout';
 import {useColorTokens, useThemedStyles} from '../../helpers/theme';
-import {TEXT_STYLES} from '../../helpers/typography';
+import {MAX_CONTROL_FONT_SCALE, TEXT_STYLES} from '../../helpers/typography';
 
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
@@ -14,6 +19,18 @@ interface Props<Value> {
   onChange(value: NoInfer<Value>): void;
 }
 
+/** ui-lib's labels take no `maxFontSizeMultiplier`, so the style cancels the excess scale. */
+const createLabelStyle = (fontScale: number): TextStyle => {
+  const {fontFamily, fontSize, lineHeight} = TEXT_STYLES.smallButton;
+  const correction = Math.min(1, MAX_CONTROL_FONT_SCALE / fontScale);
+  return {
+    fontFamily,
+    fontWeight: 'normal',
+    fontSize: fontSize * correction,
+    lineHeight: lineHeight * correction,
+  };
+};
+
 export const SegmentedControl = <Value extends string>({
   label,
   options,
@@ -22,6 +39,7 @@ export const SegmentedControl = <Value extends string>({
 }: Props<Value>) => {
   const colors = useColorTokens();
   const styles = useThemedStyles(createStyles);
+  const {fontScale} = useWindowDimensions();
   const selectedIndex = options.findIndex(option => option.value === value);
 
   const selectIndex = (index: number) => {
@@ -55,7 +73,7 @@ export const SegmentedControl = <Value extends string>({
         outlineWidth={3}
         style={styles.track}
         segmentsStyle={styles.segment}
-        segmentLabelStyle={styles.label}
+        segmentLabelStyle={createLabelStyle(fontScale)}
         onChangeIndex={selectIndex}
       />
     </View>
@@ -70,5 +88,4 @@ const createStyles = (colors: ColorTokens) =>
       marginVertical: -1,
       paddingHorizontal: 14,
     },
-    label: {...TEXT_STYLES.smallButton, fontWeight: 'normal'},
   });

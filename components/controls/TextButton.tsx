@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {MIN_TARGET_SIZE} from '../../helpers/layout';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {ThemedText} from '../ThemedText';
 import {Touchable} from './Touchable';
 
@@ -22,7 +23,7 @@ export const TextButton: FC<Props> = ({
       variant={variant}
       color="accent"
       isCentered
-      maxFontSizeMultiplier={1.5}>
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {label}
     </ThemedText>
   </Touchable>

@@ -2,6 +2,7 @@ import type {FC, ReactNode} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type AccessibilityProps} from 'react-native';
 import type {ColorName} from '../../helpers/colors';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {Touchable} from '../controls/Touchable';
 import {commonMessages} from '../messages';
 import {ThemedText} from '../ThemedText';
@@ -37,7 +38,10 @@ export const WordRow: FC<WordRowProps> = ({
     <View style={styles.row}>
       <Touchable style={styles.content} {...touchableProps}>
         <View style={styles.titleLine}>
-          <ThemedText variant="rowTitle" style={styles.word}>
+          <ThemedText
+            variant="rowTitle"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.word}>
             {word}
           </ThemedText>
           {annotation}

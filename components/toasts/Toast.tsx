@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {MIN_TARGET_SIZE, RADII} from '../../helpers/layout';
 import {ColorSchemeContext} from '../../helpers/theme';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {useAnnouncement} from '../../helpers/useAnnouncement';
 import {Touchable} from '../controls/Touchable';
 import {GlassSurface} from '../GlassSurface';
@@ -23,7 +24,7 @@ export const Toast: FC<Props> = ({text, glyph, action}) => {
         <ThemedText
           role="alert"
           variant="notice"
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.text}>
           {text}
         </ThemedText>
@@ -35,7 +36,7 @@ export const Toast: FC<Props> = ({text, glyph, action}) => {
             <ThemedText
               variant="button"
               color="highlight"
-              maxFontSizeMultiplier={1.5}>
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {action.label}
             </ThemedText>
           </Touchable>

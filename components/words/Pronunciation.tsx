@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {ThemedText} from '../ThemedText';
 
 interface Props {
@@ -12,7 +13,7 @@ export const Pronunciation: FC<Props> = ({transcriptions}) =>
       aria-hidden
       variant="body"
       color="textSecondary"
-      maxFontSizeMultiplier={1.4}>
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
       {transcriptions.map(transcription => `/${transcription}/`).join(', ')}
     </ThemedText>
   );

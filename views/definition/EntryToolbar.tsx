@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {ThemedText} from '../../components/ThemedText';
 import {HeadwordToolbar} from '../../components/words/HeadwordToolbar';
 import type {DictEntry} from '../../dictionary/types';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import type {SheetPage} from '../../store/sheet';
 import {toggleStar} from '../../store/thunks/vocabulary';
@@ -33,7 +34,7 @@ export const EntryToolbar: FC<Props> = ({
         <ThemedText
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatMessage(messages.sourceWord, {word})}
         </ThemedText>
       )}

@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {ThemedText} from '../../components/ThemedText';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import type {SheetPage} from '../../store/sheet';
 import {Corrections} from './Corrections';
 import {EntryLinks} from './EntryLinks';
@@ -21,7 +22,7 @@ export const NotFoundPage: FC<SheetPage> = ({word, sentence}) => {
         <ThemedText
           variant="body"
           color="textSecondary"
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatMessage(messages.notFoundDescription)}
         </ThemedText>
       }>

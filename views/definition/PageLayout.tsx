@@ -80,7 +80,7 @@ export const PageLayout: FC<Props> = ({title, subtitle, children}) => {
 
 const createStyles = (colors: ColorTokens) =>
   StyleSheet.create({
-    header: {paddingHorizontal: SHEET_MARGIN, paddingBottom: 10},
+    header: {zIndex: 1, paddingHorizontal: SHEET_MARGIN, paddingBottom: 10},
     dragHandle: {
       alignSelf: 'center',
       width: 38,

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {ThemedText} from '../../components/ThemedText';
 import type {WordPart} from '../../dictionary/types';
+import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {formatWordParts} from '../../helpers/wordText';
 import type {SheetPage} from '../../store/sheet';
 import {Corrections} from './Corrections';
@@ -24,7 +25,7 @@ export const WordPartsPage: FC<Props> = ({word, sentence, parts}) => {
         <ThemedText
           variant="body"
           color="textSecondary"
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {formatMessage(messages.partsDescription, {
             parts: formatWordParts(parts),
           })}
