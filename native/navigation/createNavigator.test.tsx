@@ -169,6 +169,33 @@ describe('system bars', () => {
     ]);
   });
 
+  it('derives the navigation bar of Definition from the background color', async () => {
+    act(() =>
+      navigator.setSystemBarStyle({...DARK_STYLE, backgroundColor: '#F6F4EE'}),
+    );
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    await act(() => navigator.showModal('Definition'));
+
+    expect(mergeOptions.mock.lastCall).toMatchObject([
+      'Definition',
+      {navigationBar: {backgroundColor: '#F6F4EE00'}},
+    ]);
+  });
+
+  it('restores the navigation bar after a dismissal', async () => {
+    act(() => navigator.setSystemBarStyle(DARK_STYLE));
+    await act(() => navigator.showModal('Definition'));
+    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
+
+    await act(() => navigator.dismissModal('Definition'));
+
+    expect(mergeOptions.mock.lastCall).toMatchObject([
+      'Scanner',
+      {navigationBar: {backgroundColor: '#00000000'}},
+    ]);
+  });
+
   it('keeps an open Definition transparent', async () => {
     await act(() => navigator.showModal('Definition'));
     const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
@@ -193,6 +220,27 @@ describeOnPlatform('android', () => {
       expect(backButton.hasExitedApp).toBe(expectedHasExited);
     },
   );
+
+  it('draws the tabs behind the navigation bar without default options', async () => {
+    const setRoot = jest.spyOn(Navigation, 'setRoot');
+
+    await act(() => navigator.setRoot('Tabs'));
+
+    expect(setRoot.mock.lastCall[0].root.bottomTabs.options).toMatchObject({
+      navigationBar: {drawBehind: true},
+    });
+  });
+
+  it('fades an opaque modal without translating it', async () => {
+    const showModal = jest.spyOn(Navigation, 'showModal');
+
+    await act(() => navigator.showModal('Search'));
+
+    expect(showModal.mock.lastCall[0].component.options.animations).toEqual({
+      showModal: {enter: {alpha: {from: 0, to: 1, duration: 200}}},
+      dismissModal: {exit: {alpha: {from: 1, to: 0, duration: 200}}},
+    });
+  });
 
   it('sends the default options to a new Activity', async () => {
     act(() => navigator.setSystemBarStyle(DARK_STYLE));

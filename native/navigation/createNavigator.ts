@@ -8,7 +8,7 @@ import type {
   ViewName,
 } from '../../services/Navigator';
 import {createModalLayout, createRootLayout, TABS_LAYOUT_ID} from './layouts';
-import {createDefaultOptions, SYSTEM_BAR_OPTIONS} from './options';
+import {createDefaultOptions, createSystemBarOptions} from './options';
 
 export const createNavigator = (): Navigator => {
   const openModalNames = new Set<ModalName>();
@@ -27,10 +27,12 @@ export const createNavigator = (): Navigator => {
       return;
     }
     Navigation.setDefaultOptions(createDefaultOptions(systemBarStyle));
-    const barOptions = SYSTEM_BAR_OPTIONS[systemBarStyle.contentScheme];
     // On iOS the view beneath a transparent modal still controls the status bar.
     for (const name of [rootViewName, ...openModalNames]) {
-      Navigation.mergeOptions(name, barOptions);
+      Navigation.mergeOptions(
+        name,
+        createSystemBarOptions(name, systemBarStyle),
+      );
     }
   };
 
@@ -85,12 +87,15 @@ export const createNavigator = (): Navigator => {
       enqueueTransition(async () => {
         openModalNames.add(name);
         await Navigation.showModal(createModalLayout(name));
+        applySystemBarStyle();
       }),
 
     dismissModal: name =>
       enqueueTransition(async () => {
         if (openModalNames.delete(name)) {
           await Navigation.dismissModal(name);
+          // Android restores only the status bar of the view beneath a transparent modal.
+          applySystemBarStyle();
         }
       }),
 
