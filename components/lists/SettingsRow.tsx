@@ -1,8 +1,16 @@
 import type {FC, PropsWithChildren} from 'react';
-import {StyleSheet, View, type PressableProps} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type PressableProps,
+} from 'react-native';
 import {Touchable} from '../controls/Touchable';
 import {Icon, type IconGlyph} from '../Icon';
 import {ThemedText} from '../ThemedText';
+
+// A value that would leave the texts less than this wraps onto its own line.
+const MIN_TEXT_WIDTH = 100;
 
 interface Props
   extends
@@ -33,6 +41,7 @@ export const SettingsRow: FC<Props> = ({
   children,
   ...touchableProps
 }) => {
+  const {fontScale} = useWindowDimensions();
   const rowColors = getRowColors(
     touchableProps.disabled === true,
     isDestructive,
@@ -41,7 +50,7 @@ export const SettingsRow: FC<Props> = ({
     <>
       {glyph && <Icon glyph={glyph} color={rowColors.icon} />}
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <ThemedText variant="body" color={rowColors.label}>
             {label}
           </ThemedText>
@@ -80,6 +89,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 12,
   },
-  // Large text moves a wide value onto its own line.
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: '45%'},
+  texts: {flexGrow: 1, flexShrink: 1},
 });
