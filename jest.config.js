@@ -30,6 +30,7 @@ const createPhoneProject = platform => ({
   ...sharedConfig,
   displayName: platform,
   preset: '@react-native/jest-preset',
+  testEnvironment: '<rootDir>/tests/setup/PhoneEnvironment.js',
   haste: {defaultPlatform: platform, platforms: [platform, 'native']},
   // Metro bundles this source; the worklets plugin misses callbacks in the CommonJS build.
   moduleNameMapper: {
@@ -61,5 +62,9 @@ module.exports = {
     createPhoneProject('android'),
   ],
   // React Native loads modules lazily, so a first test also pays for their transform.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
+  // A worker's heap grows with each test file that loads React Native.
+  workerIdleMemoryLimit: '1GB',
 };

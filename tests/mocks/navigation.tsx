@@ -8,6 +8,7 @@ import {
 import {appearance} from './appearance';
 import {appState} from './appState';
 import {backButton} from './backHandler';
+import {storeBilling} from './storeBillingModule';
 
 // The library's mock calls `connect()`, which logs that `observer` replaces it.
 jest.mock('remx', () => {
@@ -29,6 +30,7 @@ const terminateApp = async () => {
   appearance.removeListeners();
   appState.reset();
   backButton.reset();
+  storeBilling.updateListeners = [];
 };
 
 /** Runs `entryPoint` as a new process. Storage, permissions and purchases persist. */
@@ -56,3 +58,12 @@ export const recreateActivity = () =>
 /** Queries of the top view only: the library's mock keeps every tab mounted. */
 export const getVisibleView = () =>
   within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
+
+/** The default options, merged with those of the top view. */
+export const getVisibleViewOptions = () => {
+  let element = screen.getByTestId(VISIBLE_SCREEN_TEST_ID);
+  while (!element.props.layoutNode) {
+    element = element.parent;
+  }
+  return element.props.layoutNode.resolveOptions();
+};

@@ -4,6 +4,7 @@ import {printedPage} from './printedPage';
 const createInitialState = () => ({
   /** The number of photos and images that were created and not disposed. */
   undisposedCount: 0,
+  savedFileCount: 0,
   isEncodingFailing: false,
   /** `{x, y, width, height, isUpright}` of the last crop, in stored pixels. */
   lastCrop: null,
@@ -15,11 +16,17 @@ beforeEach(() => {
   Object.assign(nitroImage, createInitialState());
 });
 
+const saveFile = async () => {
+  nitroImage.savedFileCount++;
+};
+
 export const createDisposable = members => {
   nitroImage.undisposedCount++;
   const {proxy, revoke} = Proxy.revocable(
     {
       ...members,
+      saveToFileAsync: saveFile,
+      saveToTemporaryFileAsync: saveFile,
       dispose: () => {
         nitroImage.undisposedCount--;
         revoke();
