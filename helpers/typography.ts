@@ -1,3 +1,5 @@
+import {Platform} from 'react-native';
+
 export const FONTS = {
   sans: 'Inter-Regular',
   sansMedium: 'Inter-Medium',
@@ -13,7 +15,13 @@ export const TEXT_STYLES = {
   heading: {fontFamily: FONTS.serifSemiBold, fontSize: 24, lineHeight: 32},
   rowTitle: {fontFamily: FONTS.serifSemiBold, fontSize: 19, lineHeight: 26},
   chip: {fontFamily: FONTS.serif, fontSize: 18, lineHeight: 26},
-  example: {fontFamily: FONTS.serifItalic, fontSize: 15, lineHeight: 23},
+  example: {
+    fontFamily: FONTS.serifItalic,
+    // iOS selects the face by `fontStyle` even when `fontFamily` names the italic one.
+    fontStyle: Platform.select({ios: 'italic'} as const),
+    fontSize: 15,
+    lineHeight: 23,
+  },
   definition: {fontFamily: FONTS.sans, fontSize: 17, lineHeight: 25},
   body: {fontFamily: FONTS.sans, fontSize: 16, lineHeight: 22},
   caption: {fontFamily: FONTS.sans, fontSize: 14, lineHeight: 20},

@@ -18,9 +18,9 @@ export type RootName = 'Tabs' | 'Tutorial' | 'StorageError';
 export type ViewName = TabName | ModalName | 'StorageError';
 
 export interface SystemBarStyle {
-  /** The color scheme of the content under the status bar and the navigation bar. */
+  /** The color scheme of the content under the status bar. */
   contentScheme: 'light' | 'dark';
-  /** Drawn behind an opaque view until its first render. */
+  /** A #RRGGBB color, drawn behind an opaque view until its first render. */
   backgroundColor: string;
 }
 

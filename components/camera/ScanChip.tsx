@@ -1,12 +1,11 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import type {ColorTokens} from '../../helpers/colors';
+import {applyOpacity, type ColorTokens} from '../../helpers/colors';
 import {MIN_TARGET_SIZE, RADII} from '../../helpers/layout';
 import {useThemedStyles} from '../../helpers/theme';
 import {FONTS} from '../../helpers/typography';
 import {Touchable} from '../controls/Touchable';
-import {GlassSurface} from '../GlassSurface';
 import {ThemedText} from '../ThemedText';
 import {messages} from './messages';
 
@@ -33,20 +32,11 @@ export const ScanChip: FC<Props> = ({
       style={[styles.outline, isSelected && styles.selectedOutline]}
       onLayout={onLayout}
       onPress={onPress}>
-      {isRare ? (
-        <View style={[styles.chip, styles.rareChip]}>
-          <ThemedText
-            variant="chip"
-            color="onHighlight"
-            style={styles.rareWord}>
-            {word}
-          </ThemedText>
-        </View>
-      ) : (
-        <GlassSurface style={styles.chip}>
-          <ThemedText variant="chip">{word}</ThemedText>
-        </GlassSurface>
-      )}
+      <View style={[styles.chip, isRare && styles.rareChip]}>
+        <ThemedText variant="chip" style={isRare && styles.rareWord}>
+          {word}
+        </ThemedText>
+      </View>
     </Touchable>
   );
 };
@@ -60,12 +50,19 @@ const createStyles = (colors: ColorTokens) =>
       borderColor: 'transparent',
     },
     selectedOutline: {borderColor: colors.text},
+    // Tinted without blur: 40 blur views over the live camera would be costly.
     chip: {
+      borderWidth: 1,
+      borderColor: colors.glassBorder,
+      backgroundColor: applyOpacity(colors.glass, 0.96),
       justifyContent: 'center',
       minHeight: MIN_TARGET_SIZE,
       paddingHorizontal: 16,
       borderRadius: RADII.capsule,
     },
-    rareChip: {backgroundColor: colors.highlight},
-    rareWord: {fontFamily: FONTS.serifSemiBold},
+    rareChip: {
+      borderColor: colors.highlight,
+      backgroundColor: colors.highlight,
+    },
+    rareWord: {fontFamily: FONTS.serifSemiBold, color: colors.onHighlight},
   });

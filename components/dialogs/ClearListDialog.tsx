@@ -57,6 +57,7 @@ export const ClearListDialog: FC<Props> = ({listName, isVisible, onClose}) => {
       backdropOpacity={0.55}
       deviceHeight={frame.height}
       statusBarTranslucent
+      navigationBarTranslucent
       useNativeDriver
       style={styles.container}
       onBackdropPress={onClose}

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {ColorTokens} from '../../helpers/colors';
 import {
   RADII,
@@ -35,11 +35,6 @@ export const FloatingTabBar: FC<Props> = ({selectedTab}) => {
   const styles = useThemedStyles(createStyles);
   const bottom = useBottomInset();
 
-  const selectTab = (name: TabName) => {
-    Keyboard.dismiss();
-    dispatch(switchTab(name));
-  };
-
   return (
     <GlassSurface role="tablist" style={[styles.bar, {bottom}]}>
       {TAB_NAMES.map(name => {
@@ -51,7 +46,7 @@ export const FloatingTabBar: FC<Props> = ({selectedTab}) => {
             role="tab"
             aria-selected={isSelected}
             style={[styles.tab, isSelected && styles.selectedTab]}
-            onPress={() => selectTab(name)}>
+            onPress={() => dispatch(switchTab(name))}>
             <Icon glyph={TAB_GLYPHS[name]} size={24} color={color} />
             <ThemedText
               variant="tabLabel"

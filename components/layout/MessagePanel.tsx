@@ -30,6 +30,7 @@ export const MessagePanel: FC<Props> = ({
   const circleSize = isCompact || isShortScreen ? 64 : 96;
   return (
     <ScrollView
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.panel,

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useBottomInset, useTabBarInset} from '../../helpers/layout';
 import {useColorTokens} from '../../helpers/theme';
+import {useIsKeyboardVisible} from '../../helpers/useIsKeyboardVisible';
 import type {TabName} from '../../services/Navigator';
 import {ToastHost} from '../toasts/ToastHost';
 import {BottomFade} from './BottomFade';
@@ -18,13 +19,15 @@ export const Screen: FC<Props> = ({tab, children}) => {
   const {top} = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const tabBarInset = useTabBarInset();
+  // Android shortens the view for the keyboard, which would lift the bar over the content.
+  const hasTabBar = !useIsKeyboardVisible() && tab !== undefined;
   return (
     <View
       style={[styles.screen, {paddingTop: top, backgroundColor: background}]}>
       {children}
-      {tab && <BottomFade height={tabBarInset} />}
-      {tab && <FloatingTabBar selectedTab={tab} />}
-      <ToastHost bottomOffset={tab ? tabBarInset : bottomInset} />
+      {hasTabBar && <BottomFade height={tabBarInset} />}
+      {hasTabBar && <FloatingTabBar selectedTab={tab} />}
+      <ToastHost bottomOffset={hasTabBar ? tabBarInset : bottomInset} />
     </View>
   );
 };

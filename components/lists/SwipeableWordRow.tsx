@@ -1,5 +1,5 @@
 import {useLayoutEffect, useRef, type FC} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -45,6 +45,8 @@ export const SwipeableWordRow: FC<Props> = ({
   }, [itemId, collapsedHeight]);
 
   const collapseAndRemove = () => {
+    // The keyboard would cover the Undo toast.
+    Keyboard.dismiss();
     collapsedHeight.set(
       withTiming(rowHeightRef.current, {duration: COLLAPSE_DURATION_MS}),
     );

@@ -7,7 +7,10 @@ import {
   StyleSheet,
 } from 'react-native';
 import Animated from 'react-native-reanimated';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {GlassSurface} from '../../components/GlassSurface';
 import {applyOpacity, type ColorTokens} from '../../helpers/colors';
 import {RADII} from '../../helpers/layout';
@@ -24,7 +27,10 @@ interface Props extends PropsWithChildren {
 
 export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
   const styles = useThemedStyles(createStyles);
-  const paddingTop = useSafeAreaFrame().height * MIN_TOP_GAP_FRACTION;
+  const paddingTop = Math.max(
+    useSafeAreaFrame().height * MIN_TOP_GAP_FRACTION,
+    useSafeAreaInsets().top,
+  );
   const {dragGesture, backdropStyle, sheetStyle, measureSheet} = useSheetMotion(
     isClosing,
     onClose,

@@ -36,25 +36,27 @@ export const TutorialCard: FC<Props> = ({
     ),
   };
   return (
-    <ScrollView
-      aria-hidden={!isCurrent}
-      alwaysBounceVertical={false}
-      contentContainerStyle={styles.card}>
-      <View style={[styles.demo, size]}>
-        <Demo size={size} />
-      </View>
-      <View style={styles.spacer} />
-      <ThemedText role="heading" variant="title" isCentered>
-        {title}
-      </ThemedText>
-      <ThemedText variant="body" color="textSecondary" isCentered>
-        {description}
-      </ThemedText>
-    </ScrollView>
+    <View aria-hidden={!isCurrent} style={styles.page}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.card}>
+        <View style={[styles.demo, size]}>
+          <Demo size={size} />
+        </View>
+        <View style={styles.spacer} />
+        <ThemedText role="heading" variant="title" isCentered>
+          {title}
+        </ThemedText>
+        <ThemedText variant="body" color="textSecondary" isCentered>
+          {description}
+        </ThemedText>
+      </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  page: {flex: 1},
   card: {flexGrow: 1, gap: 6, paddingHorizontal: SIDE_MARGIN},
   demo: {overflow: 'hidden', borderRadius: RADII.sheet},
   spacer: {flexGrow: 1, maxHeight: 22},
