@@ -4,6 +4,7 @@ import path from 'node:path';
 
 const STATIC_DIRECTORIES = [
   ['/', 'dev/browser/public'],
+  ['/', 'assets/icon'],
   ['/fonts/', 'assets/fonts'],
   ['/fonts/', 'node_modules/@ant-design/icons-react-native/fonts'],
   ['/tesseract/', 'node_modules/tesseract.js/dist'],
@@ -15,6 +16,7 @@ const CONTENT_TYPES: Record<string, string> = {
   '.css': 'text/css',
   '.html': 'text/html',
   '.js': 'text/javascript',
+  '.svg': 'image/svg+xml',
 };
 
 const filePathsByUrlPath = new Map(

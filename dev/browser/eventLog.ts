@@ -1,6 +1,6 @@
 import {useSyncExternalStore} from 'react';
 
-const MAX_MESSAGE_COUNT = 6;
+const MAX_MESSAGE_COUNT = 3;
 
 let messages: string[] = [];
 

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {startApp} from '../../app/startApp';
 import {loadDictionary} from '../../dictionary/loadDictionary';
+import {addMouseGestures} from './addMouseGestures';
 import {applySafeAreaInsets} from './applySafeAreaInsets';
 import {CameraView} from './camera/CameraView';
 import {loadFonts} from './loadFonts';
@@ -25,6 +26,7 @@ import {systemAppearance} from './services/systemAppearance';
 
 const startPreview = async () => {
   applySafeAreaInsets();
+  addMouseGestures();
   applyProviderModes();
   subscribeToOptions(applyProviderModes);
   const [textRecognizer] = await Promise.all([

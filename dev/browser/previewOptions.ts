@@ -5,7 +5,7 @@ import {BILLING_MODES} from '../FakeBillingProvider';
 /** The values of each URL query option. The first value is the default. */
 export const OPTION_VALUES = {
   scene: ['book', 'menu', 'sign', 'fox', 'blank', 'picture', 'webcam'],
-  permission: ['requestable', 'granted', 'blocked'],
+  permission: ['granted', 'requestable', 'blocked'],
   camera: ['working', 'missing', 'busy'],
   torch: ['available', 'missing'],
   recognition: ['working', 'failing', 'slow'],

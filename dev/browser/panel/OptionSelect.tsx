@@ -10,6 +10,7 @@ import {
 const VALUE_LABELS: Partial<Record<OptionValue<OptionName>, string>> = {
   fox: 'The quick brown fox',
   picture: 'your own picture',
+  requestable: 'not asked yet',
   ios: 'iOS',
   android: 'Android (no blur)',
   'failing-read': 'failing to read',

@@ -17,15 +17,14 @@ const selectPicture = (event: ChangeEvent<HTMLInputElement>) => {
     setQueryParameter('picture', URL.createObjectURL(file));
     setQueryParameter('scene', 'picture');
   }
+  // Otherwise, choosing the same file again would fire no change event.
+  event.target.value = '';
 };
 
 export const Panel: FC = () => {
   const messages = useEventLog();
   return (
     <>
-      <h1>Wordloupe preview</h1>
-      <p>These controls stand in for the phone. Escape is the back button.</p>
-
       <h2>In front of the camera</h2>
       <OptionSelect name="scene" label="Scene" />
       <label>

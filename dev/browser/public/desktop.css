@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Inter;
+  src: url(/fonts/Inter-Regular.ttf);
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: bold;
+  src: url(/fonts/Inter-SemiBold.ttf);
+}
+
 :root {
   color-scheme: light dark;
 }
@@ -7,10 +18,13 @@ body {
   min-height: 100vh;
   align-items: center;
   justify-content: center;
-  gap: 32px;
+  gap: 40px;
   margin: 0;
-  background: light-dark(#dcdcd6, #222826);
-  font: 13px/18px system-ui;
+  background: light-dark(#e3e1d8, #27302d);
+  color: light-dark(#17201e, #f1f3ef);
+  font:
+    13px/18px Inter,
+    system-ui;
 }
 
 iframe {
@@ -25,20 +39,36 @@ iframe {
   box-shadow: 0 16px 48px #0004;
 }
 
-#panel {
-  width: 300px;
-  max-height: 100vh;
+aside {
+  box-sizing: border-box;
+  width: 340px;
+  /* A fixed height keeps the heading in place while the controls load. */
+  height: min(680px, 100vh - 24px);
+  padding: 16px 20px;
   overflow-y: auto;
+  border-radius: 20px;
+  background: light-dark(#f6f4ee, #18211f);
 }
 
 h1 {
-  margin: 0;
-  font-size: 18px;
+  margin: 0 0 4px;
+  font-size: 17px;
 }
 
 h2 {
-  margin: 14px 0 4px;
+  margin: 11px 0 0;
+  color: light-dark(#0b6557, #74dcc5);
   font-size: inherit;
+}
+
+p,
+[role='log'] {
+  margin: 0;
+  color: light-dark(#59635f, #a0aca8);
+}
+
+[role='log'] {
+  white-space: pre-line;
 }
 
 label,
@@ -46,21 +76,34 @@ label,
   display: grid;
   grid-template-columns: 1fr 1fr;
   align-items: center;
-  gap: 4px;
-  margin-top: 4px;
+  gap: 3px;
+  margin-top: 3px;
 }
 
-button,
-input,
-select {
+input {
   width: 100%;
-  height: 26px;
   font: inherit;
 }
 
-[role='log'] {
-  min-height: 6lh;
-  white-space: pre-line;
+button,
+select,
+::file-selector-button {
+  width: 100%;
+  height: 25px;
+  padding: 0 6px;
+  border: 1px solid light-dark(#cfccc1, #3a4743);
+  border-radius: 7px;
+  background: light-dark(#fff, #242f2c);
+  color: inherit;
+  font: inherit;
+  text-overflow: ellipsis;
+  cursor: pointer;
+}
+
+button:hover,
+select:hover,
+::file-selector-button:hover {
+  border-color: currentColor;
 }
 
 @media (width < 760px) {
@@ -72,7 +115,7 @@ select {
     border-radius: 0;
   }
 
-  #panel {
+  aside {
     display: none;
   }
 }

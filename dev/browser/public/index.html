@@ -10,10 +10,11 @@
         location.replace(`/desktop.html${location.search}`);
       }
     </script>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="/icon.svg" />
     <link rel="stylesheet" href="/phone.css" />
   </head>
   <body>
+    <div id="launch-screen"><img src="/icon.svg" alt="" />Loading…</div>
     <div id="status-bar" aria-hidden="true">
       <span>9:41</span>
       <svg width="54" height="13" fill="currentColor">
@@ -32,6 +33,6 @@
       </svg>
     </div>
     <div id="home-bar"></div>
-    <script src="/dev/browser/index.bundle?platform=web"></script>
+    <script defer src="/dev/browser/index.bundle?platform=web"></script>
   </body>
 </html>

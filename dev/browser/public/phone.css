@@ -1,3 +1,7 @@
+:root {
+  color-scheme: light dark;
+}
+
 html,
 body {
   height: 100%;
@@ -29,6 +33,27 @@ textarea {
 
 #views {
   background: var(--view-background);
+}
+
+#launch-screen {
+  display: grid;
+  height: 100%;
+  place-content: center;
+  gap: 16px;
+  background: light-dark(#f6f4ee, #0d1312);
+  color: light-dark(#59635f, #a0aca8);
+  font: 14px system-ui;
+  text-align: center;
+}
+
+#launch-screen img {
+  width: 96px;
+  height: 96px;
+  border-radius: 22px;
+}
+
+#views:not(:empty) ~ #launch-screen {
+  display: none;
 }
 
 /* Unlike `display: none`, this keeps the layout and the scroll position. */
@@ -119,6 +144,10 @@ body:has([data-view='TestAd']) #status-bar {
   flex: 1;
   min-height: 0;
   overflow: auto hidden;
+}
+
+.pager:not(.dragging) {
+  scroll-behavior: smooth;
   scroll-snap-type: x mandatory;
 }
 

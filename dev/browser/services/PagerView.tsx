@@ -1,6 +1,8 @@
 import {useEffect, useRef, type FC, type UIEvent} from 'react';
 import type {PagerViewProps} from '../../../services/Services';
 
+const PAGE_CHANGE_DISTANCE_PX = 50;
+
 export const PagerView: FC<PagerViewProps> = ({
   pageIndex,
   onPageChange,
@@ -13,7 +15,28 @@ export const PagerView: FC<PagerViewProps> = ({
     pager?.scrollTo({left: pageIndex * pager.clientWidth, behavior: 'smooth'});
   }, [pageIndex]);
 
+  // Scroll snapping would override each step of a mouse drag, so it is off until the drag settles.
+  const handleMouseDown = ({currentTarget: pager}: UIEvent) => {
+    const startOffset = pageIndex * pager.clientWidth;
+    const settleDrag = () => {
+      const distance = pager.scrollLeft - startOffset;
+      const direction =
+        Math.abs(distance) > PAGE_CHANGE_DISTANCE_PX ? Math.sign(distance) : 0;
+      pager.classList.toggle('dragging', distance !== 0);
+      pager.scrollTo({
+        left: startOffset + direction * pager.clientWidth,
+        behavior: 'smooth',
+      });
+    };
+    pager.classList.add('dragging');
+    window.addEventListener('mouseup', settleDrag, {once: true});
+  };
+
   const handleScrollEnd = ({currentTarget: pager}: UIEvent) => {
+    if (pager.matches('.dragging:active')) {
+      return;
+    }
+    pager.classList.remove('dragging');
     const visibleIndex = Math.round(pager.scrollLeft / pager.clientWidth);
     if (visibleIndex !== pageIndex) {
       onPageChange(visibleIndex);
@@ -21,7 +44,11 @@ export const PagerView: FC<PagerViewProps> = ({
   };
 
   return (
-    <div ref={pagerRef} className="pager" onScrollEnd={handleScrollEnd}>
+    <div
+      ref={pagerRef}
+      className="pager"
+      onMouseDown={handleMouseDown}
+      onScrollEnd={handleScrollEnd}>
       {children.map((page, index) => (
         <div
           key={index}
