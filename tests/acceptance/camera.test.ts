@@ -146,6 +146,16 @@ describe('zoom', () => {
     },
   );
 
+  it('applies the zoom again when the camera restarts', async () => {
+    await launchApp();
+    await pinchPreview(3);
+
+    await openTab('History');
+    await openTab('Scanner');
+
+    expect(camera.zoomFactor).toBe(3 * mainLensFactor);
+  });
+
   it.each([
     [10, ['2.0×', '4.0×', '1.0×']],
     [3, ['2.0×', '1.0×']],

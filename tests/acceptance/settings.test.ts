@@ -1,3 +1,4 @@
+import {processColor} from 'react-native';
 import {PALETTES} from '../../helpers/colors';
 import {appearance} from '../mocks/appearance';
 import {backButton} from '../mocks/backHandler';
@@ -66,6 +67,24 @@ describe('theme', () => {
     await selectSegment(theme);
 
     expect(getStatusBarStyle()).toBe(expectedStyle);
+  });
+
+  describeOnPlatform('android', () => {
+    it.each([
+      ['Light', '#FFFFFF00'],
+      ['Dark', '#00000000'],
+    ])(
+      'gives the %s theme the navigation bar color %s',
+      async (theme, expectedColor) => {
+        await selectSegment(theme);
+
+        const color = processColor(expectedColor);
+        expect(getVisibleViewOptions().navigationBar.backgroundColor).toEqual({
+          light: color,
+          dark: color,
+        });
+      },
+    );
   });
 
   it('gives the Dark theme a dark keyboard', async () => {
