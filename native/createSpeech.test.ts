@@ -87,10 +87,10 @@ describeOnPlatform('ios', () => {
     expect(tts.voiceId).toBe('Samantha');
   });
 
-  it('ignores the silent switch', async () => {
+  it('ducks other audio instead of pausing it', async () => {
     await createSpeech().speakText('fox', 1);
 
-    expect(tts.silentSwitchBehavior).toBe('ignore');
+    expect(tts.isDucking).toBe(true);
   });
 });
 

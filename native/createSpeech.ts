@@ -15,7 +15,9 @@ const IOS_EVENT_NAMES = [
 const configureIosSynthesizer = async (language: string): Promise<void> => {
   // The voice list includes novelty voices; a language selects the system's default.
   await Tts.setDefaultLanguage(language);
-  await Tts.setIgnoreSilentSwitch('ignore');
+  // Ducking selects the playback category, which ignores the silent switch.
+  // `setIgnoreSilentSwitch` would pause a podcast and never resume it.
+  await Tts.setDucking(true);
   // RCTEventEmitter logs a warning for each event that has no listener.
   IOS_EVENT_NAMES.forEach(name => Tts.addEventListener(name, () => {}));
 };

@@ -28,7 +28,7 @@ const createInitialState = () => ({
   voiceId: null,
   /** A multiple of the normal speed, on both platforms. */
   speed: 1,
-  silentSwitchBehavior: 'inherit',
+  isDucking: false,
   /** Every `{text, speed}` passed to `speak`. */
   utterances: [],
   /** The texts that are playing or queued. */
@@ -89,8 +89,8 @@ export default {
     tts.speed = convertRateToSpeed(rate, skipTransform);
   },
 
-  setIgnoreSilentSwitch: async behavior => {
-    tts.silentSwitchBehavior = behavior;
+  setDucking: async isDucking => {
+    tts.isDucking = isDucking;
   },
 
   speak: async text => {
