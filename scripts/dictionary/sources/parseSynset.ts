@@ -1,3 +1,5 @@
+import {normalizeTypography} from './normalizeTypography';
+
 interface Pointer {
   symbol: string;
   targetId: string;
@@ -23,21 +25,17 @@ const FIELDS_PER_POINTER = 4;
 export const createSynsetId = (typeCode: string, offset: string): string =>
   (typeCode === 's' ? 'a' : typeCode) + offset;
 
-const curlQuotes = (text: string): string =>
-  text.replace(/`([^`]*?)'(?!\w)/g, '‘$1’').replace(/`/g, '‘');
-
 const parseGloss = (gloss: string) => {
   const examplesIndex = gloss.search(/(?:[;:]|,? e\.g\.,?) *"/);
   const definitionEnd = examplesIndex === -1 ? gloss.length : examplesIndex;
   const quotations = gloss.slice(definitionEnd).matchAll(/"([^"]+)"/g);
   return {
-    definition: curlQuotes(
-      gloss
-        .slice(0, definitionEnd)
-        .replace(/[;:\s]+$/, '')
-        .trim(),
+    definition: normalizeTypography(
+      gloss.slice(0, definitionEnd).replace(/[;:\s]+$/, ''),
     ),
-    examples: [...quotations].map(([, example]) => curlQuotes(example.trim())),
+    examples: [...quotations].map(([, example]) =>
+      normalizeTypography(example),
+    ),
   };
 };
 
