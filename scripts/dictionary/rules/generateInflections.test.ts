@@ -39,3 +39,22 @@ it.each([
 it('generates no comparative without an attested superlative', () => {
   expect(listForms('off', 'adjective', ['offer'])).toEqual([]);
 });
+
+it.each([
+  ['wast', 'were; used with "thou"', []],
+  ['methinks', 'it seems to me', []],
+  ['tarry', 'to stay or delay', ['tarries', 'tarried', 'tarrying']],
+  ['gang', 'in Scots, to go', ['gangs', 'ganged', 'ganging']],
+])(
+  'inflects the archaic verb %s (%s) to %j',
+  (word, definition, expectedForms) => {
+    const sense = createSense(word, {
+      pos: 'verb',
+      source: 'archaic',
+      definition,
+    });
+    expect(
+      generateInflections([sense], new Map()).map(({form}) => form),
+    ).toEqual(expectedForms);
+  },
+);

@@ -2,7 +2,15 @@ import type {PartOfSpeech} from '../../../dictionary/types';
 import {removeDuplicates} from '../collections';
 import type {Inflection, ScowlLevels, SourceSense} from '../types';
 import {listRegularForms} from './regularForms';
-import {isProperName} from './senseQueries';
+import {isProperName, isSupplementSense} from './senseQueries';
+
+const INFINITIVE_DEFINITION = /^(?:[^;]*[,:] )?to /;
+
+/** The supplement defines a base verb as "to …". Any other verb there is a form already: "wast". */
+const isInflectedVerb = (sense: SourceSense): boolean =>
+  isSupplementSense(sense) &&
+  sense.pos === 'verb' &&
+  !INFINITIVE_DEFINITION.test(sense.definition);
 
 /** "American" and "Monday" inflect. Symbols ("WA"), individuals, genera and modals do not. */
 const isInflectable = (sense: SourceSense): boolean => {
@@ -15,6 +23,7 @@ const isInflectable = (sense: SourceSense): boolean => {
   const minLength = sense.pos === 'verb' ? 2 : 3;
   return (
     sense.source !== 'function-words' &&
+    !isInflectedVerb(sense) &&
     sense.headword.length >= minLength &&
     /^[a-z]+$/.test(sense.headword)
   );
