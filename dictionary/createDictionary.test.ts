@@ -89,6 +89,7 @@ describe('findHeadwords', () => {
     ['saw', ['saw', 'see']],
     ['Geese', ['goose']],
     ['bed', ['bed']],
+    ['wasted', ['wasted', 'waste']],
     ['sauté', ['saute']],
     ['one-half', ['one-half']],
     ['foie gras', ['foie gras']],
@@ -103,12 +104,34 @@ describe('findHeadwords', () => {
   });
 });
 
+describe('the first sense', () => {
+  it.each([
+    ['furtively', 'in a furtive manner (furtive: secretive)'],
+    ['sanguine', 'hopeful and confident, especially in a bad situation'],
+    ['called off', 'to cancel'],
+  ])('of %s is "%s"', (word, expectedDefinition) => {
+    expect(dictionary.summarizeWord(word).firstSense.definition).toBe(
+      expectedDefinition,
+    );
+  });
+});
+
 describe('getWordFrequency', () => {
   it.each([
     ['famished', true],
     ['giblets', true],
     ['edict', true],
     ["edict's", true],
+    ['laconic', true],
+    ['taciturn', true],
+    ['sangfroid', true],
+    ['viaticum', true],
+    ['internet', false],
+    ['email', false],
+    ['blog', false],
+    ['oven', false],
+    ['tablespoons', false],
+    ['almonds', false],
     ['the', false],
     ['houses', false],
     ["don't", false],

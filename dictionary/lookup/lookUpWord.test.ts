@@ -153,7 +153,8 @@ describe('entries', () => {
 
   it.each([
     ['quick', ['kwɪk']],
-    ['lead', ['lɛd', 'lid']],
+    ['lead', ['lid', 'lɛd']],
+    ['wind', ['wɪnd', 'waɪnd']],
     ['giblets', []],
   ])('pronounces %s as %j', (word, expectedPronunciations) => {
     expect(lookUpWord(word).entry.pronunciations).toEqual(

@@ -28,6 +28,7 @@ const lexicon = createLexicon({
   irregularForms: readIrregularForms(),
   falseForms: readSupplementList('false-forms'),
   scowlLevels: readScowlLevels(),
+  everydayWords: readSupplementList('everyday-words').flat(),
   pluralsWithOwnMeaning: readSupplementList('plurals-with-own-meaning').flat(),
   alwaysFoldedForms: readSupplementList('always-folded-forms').flat(),
   offensiveSenses: readSupplementList('offensive-senses'),

@@ -1,4 +1,5 @@
 import {groupBy} from './collections';
+import {countGlosses} from './rules/countGlosses';
 import {generateInflections} from './rules/generateInflections';
 import {isMostlyOffensive, labelOffensiveSense} from './rules/offensiveSenses';
 import {orderSenses} from './rules/orderSenses';
@@ -17,6 +18,7 @@ export interface Sources {
   /** Rows of a word and a base that it only resembles a form of: "bed", "be". */
   falseForms: string[][];
   scowlLevels: ScowlLevels;
+  everydayWords: string[];
   pluralsWithOwnMeaning: string[];
   alwaysFoldedForms: string[];
   /** Rows of a headword and the start of a definition. A headword alone means all its senses. */
@@ -24,7 +26,11 @@ export interface Sources {
   offensiveWords: string[];
 }
 
-const mergeSenses = ({senses, offensiveSenses}: Sources): SensesByHeadword => {
+const mergeSenses = ({
+  senses,
+  offensiveSenses,
+  scowlLevels,
+}: Sources): SensesByHeadword => {
   const listedRows = groupBy(offensiveSenses, ([headword]) => headword);
   const labeledSenses = senses
     .filter(sense => !isMultiWordProperName(sense))
@@ -37,7 +43,7 @@ const mergeSenses = ({senses, offensiveSenses}: Sources): SensesByHeadword => {
     });
   return new Map(
     [...groupBy(labeledSenses, ({headword}) => headword)].map(
-      ([headword, group]) => [headword, orderSenses(group)],
+      ([headword, group]) => [headword, orderSenses(group, scowlLevels)],
     ),
   );
 };
@@ -60,10 +66,13 @@ export const createLexicon = (sources: Sources): Lexicon => {
     ({form, base}) =>
       !sources.falseForms.some(row => row[0] === form && row[1] === base),
   );
+  const inflectionsByForm = groupBy(inflections, ({form}) => form);
   return {
     sensesByHeadword,
-    inflectionsByForm: groupBy(inflections, ({form}) => form),
+    inflectionsByForm,
     scowlLevels,
+    glossCounts: countGlosses(senseGroups.flat(), inflectionsByForm),
+    everydayWords: new Set(sources.everydayWords),
     irregularForms: new Set(irregularInflections.map(({form}) => form)),
     pluralsWithOwnMeaning: new Set(sources.pluralsWithOwnMeaning),
     alwaysFoldedForms: new Set(sources.alwaysFoldedForms),

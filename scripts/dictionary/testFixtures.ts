@@ -18,6 +18,7 @@ export const createSense = (
   synonyms: [],
   similarWords: [],
   antonyms: [],
+  baseSenses: [],
   ...overrides,
 });
 
@@ -31,6 +32,7 @@ export const createTestLexicon = (
     scowlLevels: new Map(Object.entries(levelByWord)),
     irregularForms: [],
     falseForms: [],
+    everydayWords: [],
     pluralsWithOwnMeaning: [],
     alwaysFoldedForms: [],
     offensiveSenses: [],

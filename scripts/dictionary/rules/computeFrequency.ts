@@ -1,10 +1,8 @@
 import type {WordFrequency} from '../../../dictionary/types';
 import type {Lexicon, SourceSense} from '../types';
-import {findProducingSenses, getSenses, listBases} from './lexiconQueries';
+import {getSenses, listInheritedSenses} from './lexiconQueries';
+import {isRareWord} from './rareWords';
 import {isProperName, isSupplementSense, sumTagCounts} from './senseQueries';
-
-const MIN_RARE_LEVEL = 35;
-const MAX_RARE_TAG_COUNT = 1;
 
 const ZERO_SCORE_LEVEL = 95;
 const POINTS_PER_TAG_DOUBLING = 5;
@@ -31,41 +29,27 @@ const estimateLevel = (senses: SourceSense[]): number => {
   return senses.every(isProperName) ? PROPER_NAME_LEVEL : UNATTESTED_LEVEL;
 };
 
-/** The frequency sources predate "wifi", and undercount "Mr" and "oops". */
-const isUndercounted = (senses: SourceSense[]): boolean =>
-  senses.every(sense => sense.source === 'modern' || isProperName(sense)) ||
-  (senses[0].source !== 'archaic' &&
-    (senses[0].wordClass === 'abbreviation' ||
-      senses[0].wordClass === 'interjection'));
-
 export const computeFrequency = (
   lexicon: Lexicon,
   word: string,
 ): WordFrequency => {
-  const bases = listBases(lexicon, word);
   const ownSenses = getSenses(lexicon, word);
-  const baseSenses = bases.flatMap(base =>
-    findProducingSenses(lexicon, word, base),
-  );
-  const senses = [...ownSenses, ...baseSenses];
+  const inheritedSenses = listInheritedSenses(lexicon, word);
+  const senses = [...ownSenses, ...inheritedSenses];
   const level = lexicon.scowlLevels.get(word) ?? estimateLevel(senses);
-  const baseLevels = bases.flatMap(base => lexicon.scowlLevels.get(base) ?? []);
   const isFunctionWord =
     level === FUNCTION_WORD_LEVEL &&
     lexicon.scowlLevels.has(word) &&
     ownSenses[0]?.source === 'function-words';
   const weightedTagCount = isFunctionWord
     ? FUNCTION_WORD_TAG_COUNT
-    : sumTagCounts(ownSenses) + INHERITED_TAG_SHARE * sumTagCounts(baseSenses);
+    : sumTagCounts(ownSenses) +
+      INHERITED_TAG_SHARE * sumTagCounts(inheritedSenses);
   return {
     score:
       ZERO_SCORE_LEVEL -
       level +
       Math.round(POINTS_PER_TAG_DOUBLING * Math.log2(1 + weightedTagCount)),
-    isRare:
-      Math.min(level, ...baseLevels) >= MIN_RARE_LEVEL &&
-      sumTagCounts(senses) <= MAX_RARE_TAG_COUNT &&
-      !senses.every(isProperName) &&
-      !isUndercounted(senses),
+    isRare: isRareWord(lexicon, word),
   };
 };

@@ -1,7 +1,5 @@
 import type {InflectionsByForm} from '../types';
-
-const splitWords = (text: string): string[] =>
-  text.toLowerCase().match(/[a-z0-9]+/g) ?? [];
+import {listWordsAndBases, splitWords} from './splitWords';
 
 /** A synset's examples are shared by its synonyms. Keeps those that use `headword` or its forms. */
 export const filterExamples = (
@@ -10,9 +8,6 @@ export const filterExamples = (
   inflectionsByForm: InflectionsByForm,
 ): string[] =>
   examples.filter(example => {
-    const wordsAndBases = splitWords(example).flatMap(word => [
-      word,
-      ...(inflectionsByForm.get(word) ?? []).map(({base}) => base),
-    ]);
+    const wordsAndBases = listWordsAndBases(example, inflectionsByForm);
     return splitWords(headword).every(word => wordsAndBases.includes(word));
   });

@@ -34,3 +34,12 @@ export const listBases = (lexicon: Lexicon, form: string): string[] => {
     -base.length, // "tinged" is from "tinge" rather than "ting".
   ]);
 };
+
+/** Returns the senses that `form` takes from all its bases. */
+export const listInheritedSenses = (
+  lexicon: Lexicon,
+  form: string,
+): SourceSense[] =>
+  listBases(lexicon, form).flatMap(base =>
+    findProducingSenses(lexicon, form, base),
+  );

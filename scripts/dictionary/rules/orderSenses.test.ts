@@ -44,8 +44,24 @@ it.each([
 ])('orders %s', (_rule, firstOverrides, secondOverrides) => {
   const firstSense = createSense('word', firstOverrides);
   const secondSense = createSense('word', secondOverrides);
-  expect(orderSenses([secondSense, firstSense])).toEqual([
+  expect(orderSenses([secondSense, firstSense], new Map())).toEqual([
     firstSense,
     secondSense,
   ]);
 });
+
+it.each([
+  ['sanguine', 'sanguinely', 'adjective'],
+  ['caustic', 'caustically', 'adjective'],
+  ['notable', 'notably', 'adjective'],
+  ['rowdy', 'rowdiness', 'adjective'],
+  ['sunset', 'sunsets', 'noun'],
+])(
+  'breaks the tie of %s, given the word %s, for the %s',
+  (word, attestedWord, expectedPos) => {
+    const senses = [createSense(word), createSense(word, {pos: 'adjective'})];
+    expect(orderSenses(senses, new Map([[attestedWord, 50]]))[0].pos).toBe(
+      expectedPos,
+    );
+  },
+);

@@ -1,6 +1,6 @@
 import type {PartOfSpeech} from '../../../dictionary/types';
 import {sortBy} from '../collections';
-import type {SourceSense} from '../types';
+import type {ScowlLevels, SourceSense} from '../types';
 import {
   isOffensiveSense,
   isProperName,
@@ -10,6 +10,22 @@ import {
 
 /** Breaks a tie between parts of speech with equal tag counts. */
 const POS_ORDER: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
+
+const listAdjectiveDerivatives = (word: string): string[] => {
+  const stem = word.replace(/y$/, 'i');
+  const adverb = word.endsWith('le') ? word.replace(/e$/, 'y') : `${stem}ly`;
+  return [adverb, `${word}ally`, `${stem}ness`];
+};
+
+/** An adjective in real use has an attested derivative: "sanguinely" puts the color second. */
+const getPosRank = (
+  {headword, pos}: SourceSense,
+  scowlLevels: ScowlLevels,
+): number =>
+  pos === 'adjective' &&
+  listAdjectiveDerivatives(headword).some(word => scowlLevels.has(word))
+    ? -1
+    : POS_ORDER.indexOf(pos);
 
 const getWordNetTier = (sense: SourceSense): number => {
   if (isOffensiveSense(sense)) {
@@ -35,20 +51,29 @@ const moveFoodBeforePlant = (senses: SourceSense[]): SourceSense[] => {
     : senses;
 };
 
-const orderWordNetSenses = (senses: SourceSense[]): SourceSense[] =>
+const orderWordNetSenses = (
+  senses: SourceSense[],
+  scowlLevels: ScowlLevels,
+): SourceSense[] =>
   moveFoodBeforePlant(
     sortBy(senses, sense => [
       getWordNetTier(sense),
       -sumTagCounts(senses.filter(({pos}) => pos === sense.pos)),
-      POS_ORDER.indexOf(sense.pos),
+      getPosRank(sense, scowlLevels),
       sense.senseNumber,
     ]),
   );
 
 /** Puts the senses of one headword in display order. */
-export const orderSenses = (senses: SourceSense[]): SourceSense[] => [
+export const orderSenses = (
+  senses: SourceSense[],
+  scowlLevels: ScowlLevels,
+): SourceSense[] => [
   ...sortBy(senses.filter(isSupplementSense), sense => [
     getSupplementTier(sense),
   ]),
-  ...orderWordNetSenses(senses.filter(sense => !isSupplementSense(sense))),
+  ...orderWordNetSenses(
+    senses.filter(sense => !isSupplementSense(sense)),
+    scowlLevels,
+  ),
 ];

@@ -7,13 +7,20 @@ const applyVowelMergers = (arpabet: string): string =>
     .replace(/AE(?=\d R)/g, 'EH')
     .replace(/IY(?=\d R)/g, 'IH');
 
+/** Returns the index of the syllable with the primary stress, or 0 when there is none. */
+export const findStressIndex = (arpabet: string): number =>
+  Math.max(
+    arpabet
+      .split(' ')
+      .filter(isVowel)
+      .findIndex(vowel => vowel.endsWith('1')),
+    0,
+  );
+
 /** Heteronyms differ in one of these features. Weak forms and accents differ in others. */
 const getDistinctiveFeatures = (arpabet: string): string => {
   const vowels = applyVowelMergers(arpabet).split(' ').filter(isVowel);
-  const stressIndex = Math.max(
-    vowels.findIndex(vowel => vowel.endsWith('1')),
-    0,
-  );
+  const stressIndex = findStressIndex(arpabet);
   return JSON.stringify({
     stressIndex, // record
     stressedVowel: vowels[stressIndex]?.slice(0, -1), // lead

@@ -6,6 +6,9 @@ export const sumTagCounts = (senses: SourceSense[]): number =>
 export const isSupplementSense = (sense: SourceSense): boolean =>
   sense.source !== 'wordnet';
 
+export const isLiterarySense = (sense: SourceSense): boolean =>
+  sense.source === 'literary';
+
 export const isProperName = (sense: SourceSense): boolean =>
   sense.spelling !== sense.headword;
 

@@ -39,6 +39,7 @@ const readSenseFile = (fileName: string): SourceSense[] => {
       synonyms: [],
       similarWords: [],
       antonyms: [],
+      baseSenses: [],
     }),
   );
 };

@@ -1,6 +1,8 @@
 import type {DictEntry} from '../../../dictionary/types';
 import {convertToIpa} from '../rules/convertToIpa';
+import {expandCircularDefinition} from '../rules/expandCircularDefinition';
 import {filterExamples} from '../rules/filterExamples';
+import {orderReadings} from '../rules/orderReadings';
 import {listAntonyms, listSynonyms} from '../rules/relatedWords';
 import {selectReadings} from '../rules/selectReadings';
 import {isSupplementSense} from '../rules/senseQueries';
@@ -11,9 +13,14 @@ import type {Lexicon} from '../types';
 export const createEntries = (lexicon: Lexicon): DictEntry[] =>
   [...lexicon.sensesByHeadword].map(([headword, senses]) => ({
     headword,
-    pronunciations: selectReadings(readCmuReadings(headword)).map(convertToIpa),
+    pronunciations: orderReadings(
+      selectReadings(readCmuReadings(headword)),
+      senses,
+      readCmuReadings,
+    ).map(convertToIpa),
     senses: senses.map(sense => ({
       ...sense,
+      definition: expandCircularDefinition(lexicon, sense),
       examples: isSupplementSense(sense)
         ? sense.examples
         : filterExamples(sense.examples, headword, lexicon.inflectionsByForm),
