@@ -37,7 +37,11 @@ export const settingsSlice = createSlice({
     },
     setSpeechRate: (state, action: PayloadAction<number>) => {
       // The native sliders report single-precision values, such as 0.699999988.
-      state.speechRate = Number(action.payload.toFixed(1));
+      const rate = Number(action.payload.toFixed(1));
+      state.speechRate = Math.min(
+        MAX_SPEECH_RATE,
+        Math.max(MIN_SPEECH_RATE, rate),
+      );
     },
     incrementLookupCount: state => {
       state.lookupsSinceAd += 1;

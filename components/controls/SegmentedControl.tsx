@@ -1,16 +1,10 @@
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type TextStyle,
-} from 'react-native';
+import {StyleSheet, useWindowDimensions, type TextStyle} from 'react-native';
 import UiSegmentedControl from 'react-native-ui-lib/segmentedControl';
 import type {ColorTokens} from '../../helpers/colors';
 import {MIN_TARGET_SIZE, RADII} from '../../helpers/layout';
 import {useColorTokens, useThemedStyles} from '../../helpers/theme';
 import {MAX_CONTROL_FONT_SCALE, TEXT_STYLES} from '../../helpers/typography';
-
-const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+import {Adjustable} from './Adjustable';
 
 interface Props<Value> {
   label: string;
@@ -48,19 +42,12 @@ export const SegmentedControl = <Value extends string>({
     }
   };
 
-  // ui-lib's segments expose no selected state, so screen readers get one adjustable control.
+  // ui-lib's segments expose no selected state to screen readers.
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label={label}
-      aria-valuetext={options[selectedIndex].label}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({nativeEvent}) =>
-        selectIndex(
-          selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1),
-        )
-      }>
+    <Adjustable
+      label={label}
+      valueText={options[selectedIndex].label}
+      onAdjust={direction => selectIndex(selectedIndex + direction)}>
       <UiSegmentedControl
         segments={options}
         initialIndex={selectedIndex}
@@ -76,7 +63,7 @@ export const SegmentedControl = <Value extends string>({
         segmentLabelStyle={createLabelStyle(fontScale)}
         onChangeIndex={selectIndex}
       />
-    </View>
+    </Adjustable>
   );
 };
 

@@ -14,6 +14,12 @@ import {commonMessages} from '../messages';
 import {ThemedText} from '../ThemedText';
 import {messages} from './messages';
 
+// react-native-modal forwards both to React Native's Modal, but its types lack the second.
+const EDGE_TO_EDGE_PROPS = {
+  statusBarTranslucent: true,
+  navigationBarTranslucent: true,
+};
+
 const LISTS = {
   history: {
     title: messages.historyTitle,
@@ -56,8 +62,7 @@ export const ClearListDialog: FC<Props> = ({listName, isVisible, onClose}) => {
       animationOut="fadeOut"
       backdropOpacity={0.55}
       deviceHeight={frame.height}
-      statusBarTranslucent
-      navigationBarTranslucent
+      {...EDGE_TO_EDGE_PROPS}
       useNativeDriver
       style={styles.container}
       onBackdropPress={onClose}

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import type {ColorTokens} from '../../helpers/colors';
 import {
   RADII,
@@ -25,6 +25,12 @@ const TAB_GLYPHS: Record<TabName, IconGlyph> = {
   Settings: 'setting',
 };
 
+// iOS has no traits for "tablist" and "tab"; its tabs are buttons in a tab bar.
+const ROLES =
+  Platform.OS === 'ios'
+    ? ({bar: 'tabbar', tab: 'button'} as const)
+    : ({bar: 'tablist', tab: 'tab'} as const);
+
 interface Props {
   selectedTab: TabName;
 }
@@ -36,14 +42,14 @@ export const FloatingTabBar: FC<Props> = ({selectedTab}) => {
   const bottom = useBottomInset();
 
   return (
-    <GlassSurface role="tablist" style={[styles.bar, {bottom}]}>
+    <GlassSurface accessibilityRole={ROLES.bar} style={[styles.bar, {bottom}]}>
       {TAB_NAMES.map(name => {
         const isSelected = name === selectedTab;
         const color = isSelected ? 'accent' : 'textSecondary';
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={ROLES.tab}
             aria-selected={isSelected}
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => dispatch(switchTab(name))}>

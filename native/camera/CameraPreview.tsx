@@ -7,12 +7,12 @@ import {
   type CameraController,
   type CameraDevice,
   type CameraRef,
-  type InterruptionReason,
 } from 'react-native-vision-camera';
 import type {CameraViewProps} from '../../services/Camera';
 import {captureCroppedImage} from './captureCroppedImage';
 import {focusCamera} from './focusCamera';
 import {useCameraControls} from './useCameraControls';
+import {useInterruptionTimeout} from './useInterruptionTimeout';
 
 interface CameraPreviewProps extends CameraViewProps {
   device: CameraDevice;
@@ -41,6 +41,10 @@ export const CameraPreview: FC<CameraPreviewProps> = ({
     containerFormat: 'jpeg',
   });
   const mainLensZoom = getMainLensZoom(device);
+  const {startInterruption, endInterruption} = useInterruptionTimeout(
+    isActive,
+    () => onFailure('busy'),
+  );
 
   useCameraControls(runningController, zoom * mainLensZoom, isTorchOn);
 
@@ -67,17 +71,12 @@ export const CameraPreview: FC<CameraPreviewProps> = ({
   }));
 
   const handleStarted = () => {
+    endInterruption();
     setRunningController(cameraRef.current?.controller);
     onReady({
       maxZoom: Math.max(1, device.maxZoom / mainLensZoom),
       hasTorch: device.hasTorch,
     });
-  };
-
-  const handleInterruption = (reason: InterruptionReason) => {
-    if (isActive && reason !== 'video-device-not-available-in-background') {
-      onFailure('busy');
-    }
   };
 
   return (
@@ -96,7 +95,8 @@ export const CameraPreview: FC<CameraPreviewProps> = ({
       allowHapticsAndSystemSoundsPlayback
       onStarted={handleStarted}
       onStopped={() => setRunningController(undefined)}
-      onInterruptionStarted={handleInterruption}
+      onInterruptionStarted={startInterruption}
+      onInterruptionEnded={endInterruption}
       onError={() => onFailure('busy')}
       style={StyleSheet.absoluteFill}
     />

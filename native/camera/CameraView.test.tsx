@@ -91,14 +91,6 @@ describe('failures', () => {
     expect(onFailure.mock.calls).toEqual([['missing']]);
   });
 
-  it('reports "busy" when another app holds the camera', async () => {
-    camera.isBusy = true;
-
-    const {onFailure} = await renderCamera();
-
-    expect(onFailure.mock.calls).toEqual([['busy']]);
-  });
-
   it('reports "busy" after a session error', async () => {
     const {onFailure} = await renderCamera();
 
@@ -106,13 +98,47 @@ describe('failures', () => {
 
     expect(onFailure.mock.calls).toEqual([['busy']]);
   });
+});
 
-  it('ignores the interruption that backgrounding causes', async () => {
+describe('interruptions', () => {
+  const advanceTime = milliseconds =>
+    act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
+  });
+
+  it('reports "busy" when another app holds the camera for 2 s', async () => {
+    camera.isBusy = true;
+    const {onFailure} = await renderCamera();
+
+    await advanceTime(2000);
+
+    expect(onFailure.mock.calls).toEqual([['busy']]);
+  });
+
+  it('ignores one that ends within 2 s', async () => {
+    const {onFailure} = await renderCamera();
+
+    act(() => camera.interruptSession('unknown'));
+    await advanceTime(1999);
+    act(() => camera.resumeSession());
+    await advanceTime(2000);
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
+  it('ignores the one that backgrounding causes', async () => {
     const {onFailure} = await renderCamera();
 
     act(() =>
       camera.interruptSession('video-device-not-available-in-background'),
     );
+    await advanceTime(2000);
 
     expect(onFailure).not.toHaveBeenCalled();
   });

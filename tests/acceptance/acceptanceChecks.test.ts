@@ -112,7 +112,7 @@ it('7. Favourite and undo: shares the star, and restores a swiped word', async (
 it('8. Speech rate: speaks slowly at 0.5, and restarts on a second tap', async () => {
   await launchApp();
   await openTab('Settings');
-  await releaseSlider('Speech rate', 0.5);
+  await releaseSlider('speech-rate-slider', 0.5);
   await openTab('Scanner');
   await lookUpWord('fox');
   tts.utterances = [];

@@ -4,6 +4,7 @@ import {appState} from '../mocks/appState';
 import {permissions} from '../mocks/permissions';
 import {camera} from '../mocks/visionCamera';
 import {launchApp} from './driver/app';
+import {advanceTime} from './driver/clock';
 import {lookUpWord} from './driver/scanner';
 import {
   getTextContent,
@@ -74,6 +75,7 @@ describe('device', () => {
   it('retries a busy camera', async () => {
     camera.isBusy = true;
     await launchApp();
+    await advanceTime(2000);
     expect(getTitle()).toBe('The camera is busy');
 
     camera.isBusy = false;

@@ -19,6 +19,7 @@ import {
   queryText,
   releaseSlider,
   selectSegment,
+  sendEvent,
   sendNativeEvent,
   toggleSwitch,
 } from './driver/screen';
@@ -126,17 +127,25 @@ describe('haptics', () => {
 });
 
 it('speaks a sample at the new rate when the slider is released', async () => {
-  await releaseSlider('Speech rate', 1.5);
+  await releaseSlider('speech-rate-slider', 1.5);
 
   expect(tts.utterances).toEqual([
     {text: 'This is how words will sound.', speed: 1.5},
   ]);
 });
 
+it('lets a screen reader step the speech rate', async () => {
+  await sendEvent(queryLabel('Speech rate'), 'accessibilityAction', {
+    nativeEvent: {actionName: 'decrement'},
+  });
+
+  expect(queryLabel('Speech rate')).toHaveAccessibilityValue({text: '0.9×'});
+});
+
 it('keeps the settings after a relaunch', async () => {
   await selectSegment('Dark');
   await toggleSwitch('Haptics');
-  await releaseSlider('Speech rate', 0.7);
+  await releaseSlider('speech-rate-slider', 0.7);
 
   await startProcess();
   await openTab('Settings');

@@ -32,6 +32,8 @@ export const camera = {
 
   interruptSession: reason => sessionEvents.emit('interrupted', reason),
 
+  resumeSession: () => sessionEvents.emit('resumed'),
+
   failSession: () => sessionEvents.emit('failed', new Error('Camera error')),
 };
 
@@ -92,6 +94,7 @@ const session = {
   addOnStoppedListener: createSubscriber('stopped'),
   addOnErrorListener: createSubscriber('failed'),
   addOnInterruptionStartedListener: createSubscriber('interrupted'),
+  addOnInterruptionEndedListener: createSubscriber('resumed'),
   dispose: () => {},
 
   configure: async connections =>

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {Adjustable} from '../../components/controls/Adjustable';
 import {SettingsRow} from '../../components/lists/SettingsRow';
 import {SettingsSection} from '../../components/lists/SettingsSection';
 import {ThemedText} from '../../components/ThemedText';
@@ -20,6 +21,8 @@ import {
 import {speakText} from '../../store/thunks/feedback';
 import {messages} from './messages';
 
+const RATE_STEP = 0.1;
+
 const LimitLabel: FC<{rate: number}> = ({rate}) => (
   <ThemedText
     aria-hidden
@@ -36,11 +39,12 @@ export const SpeechSection: FC = () => {
   const colors = useColorTokens();
   const hasVoice = useAppSelector(selectHasVoice);
   const speechRate = useAppSelector(state => selectSettings(state).speechRate);
-  // The slider is uncontrolled: updating `value` during a drag makes its thumb jump.
-  const [initialRate] = useState(speechRate);
+  // Kept apart from `speechRate`, because changing `value` during a drag makes the thumb jump.
+  const [draggedRate, setDraggedRate] = useState<number | null>(null);
   const label = formatMessage(messages.speechRate);
 
-  const speakSample = (rate: number) => {
+  const commitRate = (rate: number) => {
+    setDraggedRate(null);
     dispatch(setSpeechRate(rate));
     if (hasVoice) {
       dispatch(speakText(formatMessage(messages.speechSample)));
@@ -54,28 +58,34 @@ export const SpeechSection: FC = () => {
       <View>
         <SettingsRow glyph="sound" label={label}>
           <ThemedText variant="body" color="textSecondary">
-            {formatMultiplier(speechRate)}
+            {formatMultiplier(draggedRate ?? speechRate)}
           </ThemedText>
         </SettingsRow>
-        <View style={styles.sliderRow}>
+        {/* VoiceOver cannot adjust the native slider. */}
+        <Adjustable
+          label={label}
+          valueText={formatMultiplier(speechRate)}
+          style={styles.sliderRow}
+          onAdjust={direction =>
+            commitRate(speechRate + direction * RATE_STEP)
+          }>
           <LimitLabel rate={MIN_SPEECH_RATE} />
           <Slider
-            accessibilityLabel={label}
-            accessibilityValue={{text: formatMultiplier(speechRate)}}
-            value={initialRate}
+            testID="speech-rate-slider"
+            value={speechRate}
             minimumValue={MIN_SPEECH_RATE}
             maximumValue={MAX_SPEECH_RATE}
-            step={0.1}
+            step={RATE_STEP}
             tapToSeek
             minimumTrackTintColor={colors.accent}
             maximumTrackTintColor={colors.separator}
             thumbTintColor={colors.accent}
             style={styles.slider}
-            onValueChange={rate => dispatch(setSpeechRate(rate))}
-            onSlidingComplete={speakSample}
+            onValueChange={setDraggedRate}
+            onSlidingComplete={commitRate}
           />
           <LimitLabel rate={MAX_SPEECH_RATE} />
-        </View>
+        </Adjustable>
       </View>
     </SettingsSection>
   );

@@ -1,4 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
+import {Platform} from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -53,7 +54,8 @@ export const pressLink = name => pressControl('link', name);
 
 export const toggleSwitch = name => pressControl('switch', name);
 
-export const openTab = name => pressControl('tab', name);
+export const openTab = name =>
+  pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 
 export const selectSegment = text =>
   sendEvent(getVisibleView().getByText(text), 'press');
@@ -61,8 +63,8 @@ export const selectSegment = text =>
 export const typeText = (label, text) =>
   sendEvent(getVisibleView().getByLabelText(label), 'changeText', text);
 
-export const releaseSlider = (label, value) =>
-  sendEvent(getVisibleView().getByLabelText(label), 'slidingComplete', value);
+export const releaseSlider = (testId, value) =>
+  sendEvent(getVisibleView().getByTestId(testId), 'slidingComplete', value);
 
 /** The dialog renders after the view's own buttons, one of which can share `name`. */
 export const pressDialogButton = async name => {
