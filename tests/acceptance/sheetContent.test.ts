@@ -69,7 +69,7 @@ describe('entry', () => {
   it('links to another entry of the word, with its first definition', async () => {
     await lookUpWord('saw');
 
-    await pressLink(/perceive by sight/);
+    await pressLink(/notice with your eyes/);
 
     expect(getTitle()).toBe('see');
   });
