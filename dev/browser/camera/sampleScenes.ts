@@ -86,8 +86,8 @@ const drawSign = (context: Context) => {
   setTextStyle(context, '44px Inter-SemiBold', 'center');
   context.fillText('CAUTION', 0, -40);
   setTextStyle(context, '25px Inter-Medium', 'center');
-  context.fillText('Treacherous currents', 0, 14);
-  context.fillText('Bathing is prohibited', 0, 50);
+  context.fillText('Bathing is prohibited', 0, 14);
+  context.fillText('Treacherous currents', 0, 50);
 };
 
 export const drawSingleLine = (context: Context, text: string) => {

@@ -1,0 +1,79 @@
+import {expect, type Page} from '@playwright/test';
+import {test} from './fixtures';
+import {swipeElement} from './gestures';
+import {getButton, getTab, getWordButton} from './locators';
+
+// Sample words that have a row in both Vocabulary and History.
+const WORDS = [
+  'sonorous',
+  'brioche',
+  'obdurate',
+  'serendipity',
+  'furtively',
+  'palimpsest',
+];
+
+// Tall enough for every sample row, so that row positions never depend on scrolling.
+test.use({viewport: {width: 390, height: 1400}});
+
+const getRowBoxes = (page: Page) =>
+  Promise.all(WORDS.map(word => getWordButton(page, word).boundingBox()));
+
+const openList = async (page: Page, tabName: string) => {
+  await page.goto('/?action=load-sample-data');
+  await getTab(page, tabName).tap();
+  await getWordButton(page, 'palimpsest').tap({trial: true});
+};
+
+const removeRow = async (page: Page, word: string) => {
+  await swipeElement(getWordButton(page, word), {x: -160});
+  await expect(getWordButton(page, word)).toBeHidden();
+};
+
+const REMOVALS = [
+  {
+    tabName: 'Vocabulary',
+    description: 'the first row',
+    words: ['sonorous'],
+    expectedMessage: 'Removed “sonorous”',
+  },
+  {
+    tabName: 'Vocabulary',
+    description: 'the last row',
+    words: ['palimpsest'],
+    expectedMessage: 'Removed “palimpsest”',
+  },
+  {
+    tabName: 'History',
+    description: 'three rows',
+    words: ['brioche', 'obdurate', 'palimpsest'],
+    expectedMessage: 'Removed 3 words',
+  },
+];
+
+for (const {tabName, description, words, expectedMessage} of REMOVALS) {
+  test(`Undo restores the layout of ${tabName} after swiping away ${description}`, async ({
+    page,
+  }) => {
+    await openList(page, tabName);
+    const initialBoxes = await getRowBoxes(page);
+
+    for (const word of words) {
+      await removeRow(page, word);
+    }
+    await expect(page.getByRole('alert')).toHaveText(expectedMessage);
+    await getButton(page, 'Undo').tap();
+
+    await expect.poll(() => getRowBoxes(page)).toEqual(initialBoxes);
+  });
+}
+
+test('a short swipe keeps the row', async ({page}) => {
+  await openList(page, 'Vocabulary');
+  const initialBoxes = await getRowBoxes(page);
+
+  await swipeElement(getWordButton(page, 'brioche'), {x: -60});
+
+  await expect.poll(() => getRowBoxes(page)).toEqual(initialBoxes);
+  await expect(getButton(page, 'Undo')).toBeHidden();
+});
