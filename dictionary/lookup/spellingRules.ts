@@ -41,6 +41,8 @@ export const BRITISH_SPELLING_RULES: SpellingRule[] = [
   [/(..[aeiou])ll(ed|ing|ers?|ous|ously)$/, '$1l$2'], // mislabelled
   [/[ao]e([dmost].)/, 'e$1'], // oestrous
   [/exion(s?)$/, 'ection$1'], // deflexion
+  [/(..)ence(s?)$/, '$1ense$2'], // expence
+  [/gramme(s?)$/, 'gram$1'], // kilogramme
 ];
 
 export const ARCHAIC_ENDING_RULES: SpellingRule[] = [

@@ -4,6 +4,7 @@ import {generateInflections} from './rules/generateInflections';
 import {isMostlyOffensive, labelOffensiveSense} from './rules/offensiveSenses';
 import {orderSenses} from './rules/orderSenses';
 import {isMultiWordProperName} from './rules/properNames';
+import {shareTagCounts} from './rules/shareTagCounts';
 import type {
   Inflection,
   Lexicon,
@@ -32,7 +33,7 @@ const mergeSenses = ({
   scowlLevels,
 }: Sources): SensesByHeadword => {
   const listedRows = groupBy(offensiveSenses, ([headword]) => headword);
-  const labeledSenses = senses
+  const labeledSenses = shareTagCounts(senses)
     .filter(sense => !isMultiWordProperName(sense))
     .map(sense => {
       const rows = listedRows.get(sense.headword) ?? [];
