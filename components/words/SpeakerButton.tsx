@@ -1,6 +1,7 @@
-import {useEffect, useState, type FC} from 'react';
+import {useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {useTimeout} from '../../helpers/useTimeout';
 import {selectHasVoice} from '../../store/device';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {speakText} from '../../store/thunks/feedback';
@@ -36,16 +37,9 @@ export const SpeakerButton: FC<Props> = ({
   const hasVoice = useAppSelector(selectHasVoice);
   const [isTooltipVisible, setIsTooltipVisible] = useState(false);
 
-  useEffect(() => {
-    if (!isTooltipVisible) {
-      return;
-    }
-    const timer = setTimeout(
-      () => setIsTooltipVisible(false),
-      TOOLTIP_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [isTooltipVisible]);
+  useTimeout(isTooltipVisible, TOOLTIP_TIMEOUT_MS, () =>
+    setIsTooltipVisible(false),
+  );
 
   return (
     <View style={styles.container}>

@@ -17,7 +17,7 @@ import {
   selectPurchase,
 } from '../purchase';
 import type {AsyncAppThunk} from '../rootState';
-import {showToast} from '../toast';
+import {dismissToast, showToast} from '../toast';
 
 const PRICE_TIMEOUT_MS = 15_000;
 
@@ -90,6 +90,7 @@ const runBillingOperation =
     if (selectBillingOperation(getState()) !== null) {
       return;
     }
+    dispatch(dismissToast());
     dispatch(setBillingOperation(name));
     try {
       await dispatch(operation);

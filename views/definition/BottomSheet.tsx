@@ -1,4 +1,4 @@
-import {useEffect, type FC, type PropsWithChildren} from 'react';
+import {useEffect, useState, type FC, type PropsWithChildren} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -15,9 +15,11 @@ import {GlassSurface} from '../../components/GlassSurface';
 import {applyOpacity, type ColorTokens} from '../../helpers/colors';
 import {RADII} from '../../helpers/layout';
 import {useThemedStyles} from '../../helpers/theme';
+import {useTimeout} from '../../helpers/useTimeout';
 import {SheetDragContext} from './sheetContexts';
 import {useSheetMotion} from './useSheetMotion';
 
+const DOUBLE_TAP_INTERVAL_MS = 300;
 const MIN_TOP_GAP_FRACTION = 0.1;
 
 interface Props extends PropsWithChildren {
@@ -36,6 +38,10 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
     onClose,
   );
 
+  // The second tap of a double tap on a chip would land on the backdrop and close the sheet.
+  const [isOpening, setIsOpening] = useState(true);
+  useTimeout(isOpening, DOUBLE_TAP_INTERVAL_MS, () => setIsOpening(false));
+
   // Runs on opening, for a search field beneath the sheet, and on closing, for the note field.
   useEffect(() => Keyboard.dismiss(), [isClosing]);
 
@@ -44,7 +50,11 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
       behavior="padding"
       // On Android, react-native-navigation already pads the view by the keyboard's height.
       enabled={Platform.OS === 'ios'}
-      style={[styles.container, {paddingTop}, isClosing && styles.closing]}
+      style={[
+        styles.container,
+        {paddingTop},
+        (isOpening || isClosing) && styles.inputBlocked,
+      ]}
       onAccessibilityEscape={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
@@ -66,7 +76,7 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
 const createStyles = (colors: ColorTokens) =>
   StyleSheet.create({
     container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
-    closing: {pointerEvents: 'box-only'},
+    inputBlocked: {pointerEvents: 'box-only'},
     backdrop: {flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5)},
     sheet: {flexShrink: 1},
     surface: {
