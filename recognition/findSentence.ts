@@ -13,8 +13,11 @@ const countWords = (text: string): number =>
   tokenizeText(text).filter(({word}) => /\D/.test(word)).length;
 
 /** Headings, menu items and signs are complete without closing punctuation; prose is not. */
-const isProse = (paragraph: string, precedingText: string): boolean => {
-  if (findSentenceEnds(paragraph).length > 0 || paragraph.includes(' … ')) {
+const isUnpunctuatedProse = (
+  paragraph: string,
+  precedingText: string,
+): boolean => {
+  if (paragraph.includes(' … ')) {
     return true;
   }
   if (removeTrailingPrice(paragraph) !== paragraph) {
@@ -56,7 +59,9 @@ export const findSentence = (
     return null;
   }
 
-  const canBeCut = isProse(paragraph, text.slice(0, paragraphStart).trimEnd());
+  const canBeCut =
+    sentenceEnds.length > 0 ||
+    isUnpunctuatedProse(paragraph, text.slice(0, paragraphStart).trimEnd());
   const isStartCut =
     canBeCut &&
     startsWithLowercase(sentenceText) &&

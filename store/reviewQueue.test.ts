@@ -63,6 +63,17 @@ it.each([
   expect(createReviewRound(items, NOW)).toHaveLength(expectedSize);
 });
 
+it('drops the least overdue word from a full round', () => {
+  const items = [
+    ...Array.from({length: 20}, (_, index) =>
+      createScheduledItem(`word${index}`, '2025-03-03T09:00:00.000Z'),
+    ),
+    createScheduledItem('owl', '2025-03-09T09:00:00.000Z'),
+  ];
+
+  expect(createReviewRound(items, NOW).at(-1).headword).toBe('word19');
+});
+
 it('finds the earliest due date', () => {
   const items = [
     createScheduledItem('fox', '2025-03-20T09:00:00.000Z'),

@@ -17,10 +17,21 @@ export const filterDueItems = (
 export const createReviewRound = (
   items: readonly VocabItem[],
   now: Date,
-): VocabItem[] =>
-  filterDueItems(items, now)
-    .sort((left, right) => (getDueAt(left) < getDueAt(right) ? -1 : 1))
-    .slice(0, MAX_ROUND_SIZE);
+): VocabItem[] => {
+  // Sorting thousands of items takes a frame on Hermes, so only the round is kept sorted.
+  const round: VocabItem[] = [];
+  const oldestFirstItems = filterDueItems(items, now).reverse();
+  for (const item of oldestFirstItems) {
+    const dueAt = getDueAt(item);
+    const isFull = round.length === MAX_ROUND_SIZE;
+    if (!isFull || dueAt <= getDueAt(round[MAX_ROUND_SIZE - 1])) {
+      const index = round.findIndex(other => dueAt <= getDueAt(other));
+      round.splice(index === -1 ? round.length : index, 0, item);
+      round.splice(MAX_ROUND_SIZE);
+    }
+  }
+  return round;
+};
 
 /** `items` must not be empty. */
 export const findNextDueDate = (items: readonly VocabItem[]): Date =>

@@ -29,9 +29,9 @@ export const computeLetterMask = (word: string): number =>
 export const getGroupIndex = (letterMask: number): number =>
   letterMask % GROUP_COUNT;
 
-/** The number of set bits in each 9-bit value. A lookup is much faster than a loop on Hermes. */
+/** The number of set bits in each value below `GROUP_COUNT`. */
 const BIT_COUNTS = [0];
-for (let bits = 1; bits < 1 << 9; bits++) {
+for (let bits = 1; bits < GROUP_COUNT; bits++) {
   BIT_COUNTS.push(BIT_COUNTS[bits >> 1] + (bits & 1));
 }
 
@@ -62,11 +62,12 @@ export const findWordsWithSimilarLetters = (
       maxDifferenceCount - BIT_COUNTS[groupIndex ^ ownGroupIndex];
     if (remainingCount >= 0) {
       for (let index = groupStart; index < groupEnd; index++) {
-        const otherBits = (letterMasks[index] ^ letterMask) >> 8;
-        if (
-          BIT_COUNTS[otherBits & 0x1ff] + BIT_COUNTS[otherBits >> 9] <=
-          remainingCount
-        ) {
+        let otherBits = (letterMasks[index] ^ letterMask) >> 8;
+        // Clears the lowest set bit once for each difference still allowed.
+        for (let count = remainingCount; count > 0; count--) {
+          otherBits &= otherBits - 1;
+        }
+        if (otherBits === 0) {
           similarWords.push(
             words.slice(index * wordLength, (index + 1) * wordLength),
           );
