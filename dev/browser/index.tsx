@@ -24,9 +24,17 @@ import {speech} from './services/speech';
 import {storage} from './services/storage';
 import {systemAppearance} from './services/systemAppearance';
 
+// A phone focuses a multiline field with the caret at its end; a browser puts it at the start.
+const moveCaretToEnd = ({target}: FocusEvent) => {
+  if (target instanceof HTMLTextAreaElement) {
+    target.selectionStart = target.value.length;
+  }
+};
+
 const startPreview = async () => {
   applySafeAreaInsets();
   addMouseGestures();
+  window.addEventListener('focusin', moveCaretToEnd);
   applyProviderModes();
   subscribeToOptions(applyProviderModes);
   const [textRecognizer] = await Promise.all([

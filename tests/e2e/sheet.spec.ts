@@ -32,7 +32,7 @@ test('the sheet springs back after a short drag', async ({page}) => {
 test('a tap on the backdrop closes the sheet', async ({page}) => {
   const sheet = await openSheet(page, 'run');
 
-  await page.touchscreen.tap(195, 40);
+  await page.getByTestId('sheet-backdrop').tap({position: {x: 195, y: 40}});
 
   await expect(sheet).toBeHidden();
 });

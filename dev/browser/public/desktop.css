@@ -27,7 +27,7 @@ body {
     system-ui;
 }
 
-iframe {
+main {
   flex: none;
   width: 390px;
   /* A short window gets a shorter phone, so that the tab bar stays in view. */
@@ -37,6 +37,15 @@ iframe {
   border-radius: 56px;
   background: #050706;
   box-shadow: 0 16px 48px #0004;
+}
+
+iframe {
+  display: block;
+  width: 100%;
+  height: 100%;
+  border: 0;
+  /* With `border-radius`, Chromium sometimes paints the corners white. */
+  clip-path: inset(0 round 46px);
 }
 
 aside {
@@ -107,12 +116,16 @@ select:hover,
 }
 
 @media (width < 760px) {
-  iframe {
+  main {
     width: 100vw;
     height: 100vh;
     margin: 0;
     border: 0;
     border-radius: 0;
+  }
+
+  iframe {
+    clip-path: none;
   }
 
   aside {

@@ -8,7 +8,7 @@
     <link rel="stylesheet" href="/desktop.css" />
   </head>
   <body>
-    <iframe title="Phone" src="/"></iframe>
+    <main><iframe title="Phone" src="/"></iframe></main>
     <aside aria-label="Preview controls">
       <h1>Wordloupe preview</h1>
       <p>
