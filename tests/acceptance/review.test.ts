@@ -47,6 +47,16 @@ it('stores each answer before the round ends', async () => {
   expect(queryButton('Review 1 word')).toBeOnTheScreen();
 });
 
+it('takes no answer from a double tap on "Show meaning"', async () => {
+  await launchOnVocabulary([createVocabItem('fox'), createVocabItem('apple')]);
+  await pressButton('Review 2 words');
+
+  await pressButton('Show meaning');
+  await sendEvent(queryButton('Got it'), 'press');
+
+  expect(queryText('1 of 2')).toBeOnTheScreen();
+});
+
 it('ends a round after 20 words, and offers the rest', async () => {
   await launchOnVocabulary(
     Array.from({length: 21}, (_, index) => createVocabItem(`word${index}`)),

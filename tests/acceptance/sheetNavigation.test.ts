@@ -9,6 +9,7 @@ import {
   getTitle,
   performGesture,
   pressButton,
+  pressElement,
   queryButton,
   queryText,
   sendEvent,
@@ -22,8 +23,7 @@ const dragSheet = translationY =>
     {state: State.END, translationY, velocityY: 0},
   ]);
 
-const pressBackdrop = () =>
-  sendEvent(screen.getByTestId('sheet-backdrop'), 'press');
+const pressBackdrop = () => pressElement(screen.getByTestId('sheet-backdrop'));
 
 it('opens one sheet on a double tap of a chip', async () => {
   await launchApp();
@@ -35,6 +35,16 @@ it('opens one sheet on a double tap of a chip', async () => {
 
   expect(countOpenSheets()).toBe(1);
   expect(queryButton('Back')).toBeNull();
+});
+
+it('stays open when the second tap of a double tap hits the backdrop', async () => {
+  await launchApp();
+  await lookUpWord('fox');
+
+  await sendEvent(screen.getByTestId('sheet-backdrop'), 'press');
+  await waitForSheetExit();
+
+  expect(countOpenSheets()).toBe(1);
 });
 
 describe('an open sheet', () => {

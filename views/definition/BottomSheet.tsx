@@ -1,4 +1,4 @@
-import {useEffect, useState, type FC, type PropsWithChildren} from 'react';
+import {useEffect, type FC, type PropsWithChildren} from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -15,11 +15,10 @@ import {GlassSurface} from '../../components/GlassSurface';
 import {applyOpacity, type ColorTokens} from '../../helpers/colors';
 import {RADII} from '../../helpers/layout';
 import {useThemedStyles} from '../../helpers/theme';
-import {useTimeout} from '../../helpers/useTimeout';
+import {useDoubleTapGuard} from '../../helpers/useDoubleTapGuard';
 import {SheetDragContext} from './sheetContexts';
 import {useSheetMotion} from './useSheetMotion';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const MIN_TOP_GAP_FRACTION = 0.1;
 
 interface Props extends PropsWithChildren {
@@ -37,10 +36,7 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
     isClosing,
     onClose,
   );
-
-  // The second tap of a double tap on a chip would land on the backdrop and close the sheet.
-  const [isOpening, setIsOpening] = useState(true);
-  useTimeout(isOpening, DOUBLE_TAP_INTERVAL_MS, () => setIsOpening(false));
+  const isGuarded = useDoubleTapGuard();
 
   // Runs on opening, for a search field beneath the sheet, and on closing, for the note field.
   useEffect(() => Keyboard.dismiss(), [isClosing]);
@@ -53,7 +49,7 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
       style={[
         styles.container,
         {paddingTop},
-        (isOpening || isClosing) && styles.inputBlocked,
+        (isGuarded || isClosing) && styles.inputBlocked,
       ]}
       onAccessibilityEscape={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>

@@ -20,6 +20,7 @@ import {useServices} from '../../services/ServicesContext';
 import type {ReviewAnswer} from '../../store/reviewSchedule';
 import {findSavedEntry} from '../../store/savedEntry';
 import type {VocabItem} from '../../store/vocabulary';
+import {AnswerButtons} from './AnswerButtons';
 import {Meaning} from './Meaning';
 import {messages} from './messages';
 
@@ -91,23 +92,10 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
       </ScrollView>
       <View style={styles.actions}>
         {isRevealed ? (
-          <>
-            <Button
-              label={formatMessage(messages.again)}
-              variant="secondary"
-              style={styles.action}
-              onPress={() => onAnswer('again')}
-            />
-            <Button
-              label={formatMessage(messages.gotIt)}
-              style={styles.action}
-              onPress={() => onAnswer('gotIt')}
-            />
-          </>
+          <AnswerButtons onAnswer={onAnswer} />
         ) : (
           <Button
             label={formatMessage(messages.reveal)}
-            style={styles.action}
             onPress={revealMeaning}
           />
         )}
@@ -134,10 +122,7 @@ const createStyles = (colors: ColorTokens) =>
       borderColor: colors.separator,
     },
     actions: {
-      flexDirection: 'row',
-      gap: 10,
       paddingTop: SCREEN_MARGIN,
       paddingBottom: 8,
     },
-    action: {flex: 1},
   });

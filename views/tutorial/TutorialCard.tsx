@@ -1,6 +1,9 @@
 import type {FC} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {ThemedText} from '../../components/ThemedText';
 import {RADII} from '../../helpers/layout';
 import type {Size} from '../../recognition/types';
@@ -8,7 +11,7 @@ import type {Size} from '../../recognition/types';
 const SIDE_MARGIN = 20;
 const MAX_DEMO_HEIGHT_FRACTION = 0.5;
 // The skip button, the texts and the footer.
-const RESERVED_HEIGHT = 330;
+const RESERVED_HEIGHT = 310;
 
 export interface DemoProps {
   size: Size;
@@ -28,11 +31,12 @@ export const TutorialCard: FC<Props> = ({
   isCurrent,
 }) => {
   const {width, height} = useSafeAreaFrame();
+  const {top, bottom} = useSafeAreaInsets();
   const size = {
     width: width - 2 * SIDE_MARGIN,
     height: Math.min(
       height * MAX_DEMO_HEIGHT_FRACTION,
-      height - RESERVED_HEIGHT,
+      height - top - bottom - RESERVED_HEIGHT,
     ),
   };
   return (

@@ -1,5 +1,5 @@
 import {act, fireEvent} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -9,6 +9,7 @@ import {advanceTime} from './clock';
 
 // Long enough for promises and zero-delay timers, and shorter than any timeout of the app.
 const IDLE_DELAY_MS = 20;
+const DOUBLE_TAP_INTERVAL_MS = 300;
 const DIALOG_ANIMATION_MS = 500;
 
 export const waitForIdle = () => advanceTime(IDLE_DELAY_MS);
@@ -45,8 +46,21 @@ export const sendEvent = (element, eventName, ...eventData) =>
 export const performGesture = (testId, events) =>
   sendNativeEvent(() => fireGestureHandler(getByGestureTestId(testId), events));
 
+const isInputBlocked = ({parent}) =>
+  parent !== null &&
+  (StyleSheet.flatten(parent.props.style)?.pointerEvents === 'box-only' ||
+    isInputBlocked(parent));
+
+/** Waits first if `element` has just appeared and still ignores taps. */
+export const pressElement = async element => {
+  if (isInputBlocked(element)) {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  }
+  await sendEvent(element, 'press');
+};
+
 const pressControl = (role, name) =>
-  sendEvent(getVisibleView().getByRole(role, {name}), 'press');
+  pressElement(getVisibleView().getByRole(role, {name}));
 
 export const pressButton = name => pressControl('button', name);
 
