@@ -16,8 +16,12 @@ export const shareTagCounts = (senses: SourceSense[]): SourceSense[] => {
     ({headword}) => headword,
   );
   return senses.map(sense => {
+    const americanSpelling = convertToAmericanSpelling(sense.headword);
+    if (americanSpelling === sense.headword) {
+      return sense;
+    }
     const americanSense = taggedSensesByHeadword
-      .get(convertToAmericanSpelling(sense.headword))
+      .get(americanSpelling)
       ?.find(({definition}) => definition === sense.definition);
     return americanSense && americanSense.tagCount > sense.tagCount
       ? {
