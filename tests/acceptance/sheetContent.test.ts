@@ -7,11 +7,11 @@ import {
   getHeadings,
   getTitle,
   pressButton,
+  pressElement,
   pressLink,
   queryButton,
   queryLabel,
   queryText,
-  sendEvent,
   typeText,
 } from './driver/screen';
 import {readStoredVocabulary} from './driver/storage';
@@ -43,7 +43,7 @@ describe('entry', () => {
     await lookUpWord('fox');
     expect(countWordChips()).toBe(8);
 
-    await sendEvent(getShowMoreButtons().at(-1), 'press');
+    await pressElement(getShowMoreButtons().at(-1));
     expect(countWordChips()).toBeGreaterThan(8);
   });
 
