@@ -23,7 +23,7 @@ const convertPurchase = (purchase: StorePurchase): StoreTransaction => ({
 
 // Google Play refunds a purchase that stays unacknowledged for three days, and
 // StoreKit redelivers an unfinished transaction on each launch.
-const finishIfSettled = (purchase: StorePurchase) => {
+const finishPurchaseIfSettled = (purchase: StorePurchase) => {
   const isSettled = isOwned(purchase) || purchase.state === 'revoked';
   if (isSettled && !purchase.isAcknowledged) {
     NativeStoreBilling.finishPurchase(purchase.transactionId).catch(() => {
@@ -35,7 +35,7 @@ const finishIfSettled = (purchase: StorePurchase) => {
 
 const loadPurchases = async () => {
   const purchases = await NativeStoreBilling.getPurchases();
-  purchases.forEach(finishIfSettled);
+  purchases.forEach(finishPurchaseIfSettled);
   return purchases;
 };
 
@@ -63,7 +63,7 @@ const getPurchaseResult = (purchase?: StorePurchase): PurchaseResult => {
 const purchaseProduct = async (productId: string): Promise<PurchaseResult> => {
   try {
     const purchase = await NativeStoreBilling.launchPurchase(productId);
-    finishIfSettled(purchase);
+    finishPurchaseIfSettled(purchase);
     return getPurchaseResult(purchase);
   } catch (error) {
     if (hasErrorCode(error, 'alreadyOwned')) {
@@ -100,7 +100,7 @@ const restorePurchases = async () => {
 
 const addOwnershipListener = (listener: () => void) => {
   NativeStoreBilling.onPurchaseUpdated(purchase => {
-    finishIfSettled(purchase);
+    finishPurchaseIfSettled(purchase);
     listener();
   });
   NativeStoreBilling.startPurchaseUpdates();

@@ -4,7 +4,7 @@ import type {InterruptionReason} from 'react-native-vision-camera';
 // CameraX reports an interruption for each failed attempt while it is still retrying.
 const INTERRUPTION_TIMEOUT_MS = 2000;
 
-/** Calls `onTimeout` when an interruption of the active camera lasts. */
+/** Calls `onTimeout` when the active camera stays interrupted for INTERRUPTION_TIMEOUT_MS. */
 export const useInterruptionTimeout = (
   isActive: boolean,
   onTimeout: () => void,

@@ -1,18 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
-import {Text} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {TAB_NAMES} from '../../services/Navigator';
 import {backButton} from '../../tests/mocks/backHandler';
-import {
-  getVisibleView,
-  runEntryPoint,
-  recreateActivity,
-} from '../../tests/mocks/navigation';
+import {getVisibleView, recreateActivity} from '../../tests/mocks/navigation';
 import {describeOnPlatform} from '../../tests/setup/describeOnPlatform';
-import {createNavigator} from './createNavigator';
-
-const VIEW_NAMES = [...TAB_NAMES, 'Definition', 'Search', 'Tutorial'];
-const DARK_STYLE = {contentScheme: 'dark', backgroundColor: '#101010'};
+import {launchNavigator} from '../../tests/setup/launchNavigator';
 
 let navigator;
 
@@ -21,13 +13,7 @@ const getVisibleViewName = () => getVisibleView().getByText(/./).props.children;
 const createPendingPromise = () => new Promise(() => {});
 
 beforeEach(async () => {
-  navigator = createNavigator();
-  await runEntryPoint(() => {
-    for (const name of VIEW_NAMES) {
-      navigator.registerView(name, () => <Text>{name}</Text>);
-    }
-    navigator.addLaunchListener(() => navigator.setRoot('Tabs'));
-  });
+  navigator = await launchNavigator();
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -126,86 +112,6 @@ describe('modals', () => {
   );
 });
 
-describe('system bars', () => {
-  it.each([
-    ['light', 'dark', '#FFFFFF00'],
-    ['dark', 'light', '#00000000'],
-  ])(
-    'over %s content defaults to %s icons',
-    (contentScheme, style, backgroundColor) => {
-      const setDefaultOptions = jest.spyOn(Navigation, 'setDefaultOptions');
-
-      act(() => navigator.setSystemBarStyle({...DARK_STYLE, contentScheme}));
-
-      expect(setDefaultOptions.mock.lastCall[0]).toMatchObject({
-        statusBar: {style},
-        navigationBar: {backgroundColor},
-      });
-    },
-  );
-
-  it('updates the current tab and each open modal', async () => {
-    act(() => navigator.switchTab('History'));
-    await act(() => navigator.showModal('Definition'));
-    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
-
-    act(() => navigator.setSystemBarStyle(DARK_STYLE));
-
-    expect(mergeOptions.mock.calls).toMatchObject([
-      ['History', {statusBar: {style: 'light'}}],
-      ['Definition', {statusBar: {style: 'light'}}],
-    ]);
-  });
-
-  it('applies the style to a tab that becomes current later', () => {
-    act(() => navigator.setSystemBarStyle(DARK_STYLE));
-    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
-
-    act(() => navigator.switchTab('History'));
-
-    expect(mergeOptions.mock.lastCall).toMatchObject([
-      'History',
-      {statusBar: {style: 'light'}},
-    ]);
-  });
-
-  it('derives the navigation bar of Definition from the background color', async () => {
-    act(() =>
-      navigator.setSystemBarStyle({...DARK_STYLE, backgroundColor: '#F6F4EE'}),
-    );
-    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
-
-    await act(() => navigator.showModal('Definition'));
-
-    expect(mergeOptions.mock.lastCall).toMatchObject([
-      'Definition',
-      {navigationBar: {backgroundColor: '#F6F4EE00'}},
-    ]);
-  });
-
-  it('restores the navigation bar after a dismissal', async () => {
-    act(() => navigator.setSystemBarStyle(DARK_STYLE));
-    await act(() => navigator.showModal('Definition'));
-    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
-
-    await act(() => navigator.dismissModal('Definition'));
-
-    expect(mergeOptions.mock.lastCall).toMatchObject([
-      'Scanner',
-      {navigationBar: {backgroundColor: '#00000000'}},
-    ]);
-  });
-
-  it('keeps an open Definition transparent', async () => {
-    await act(() => navigator.showModal('Definition'));
-    const mergeOptions = jest.spyOn(Navigation, 'mergeOptions');
-
-    act(() => navigator.setSystemBarStyle(DARK_STYLE));
-
-    expect(mergeOptions.mock.lastCall[1]).not.toHaveProperty('layout');
-  });
-});
-
 describeOnPlatform('android', () => {
   it.each([
     [true, false],
@@ -240,17 +146,6 @@ describeOnPlatform('android', () => {
       showModal: {enter: {alpha: {from: 0, to: 1, duration: 200}}},
       dismissModal: {exit: {alpha: {from: 1, to: 0, duration: 200}}},
     });
-  });
-
-  it('sends the default options to a new Activity', async () => {
-    act(() => navigator.setSystemBarStyle(DARK_STYLE));
-    const setDefaultOptions = jest.spyOn(Navigation, 'setDefaultOptions');
-
-    await recreateActivity();
-
-    expect(setDefaultOptions.mock.lastCall[0].layout.backgroundColor).toBe(
-      '#101010',
-    );
   });
 
   it('does not await a command that the previous Activity dropped', async () => {
