@@ -14,6 +14,7 @@ import {
 import {createVocabItem} from '../tests/support/storeItems';
 import {DEFAULT_SETTINGS, updateSettings} from './settings';
 import {verifyOwnership} from './thunks/purchase';
+import {selectToastKind} from './toast';
 import {addVocabItems, removeVocabItem, selectVocabItems} from './vocabulary';
 
 const fox = createVocabItem('fox');
@@ -167,7 +168,7 @@ describe('a slow read', () => {
 it('shows no toast on a fresh install', async () => {
   const store = await launchTestStore(createMemoryStorage());
 
-  expect(store.getState().toast.kind).toBeNull();
+  expect(selectToastKind(store.getState())).toBeNull();
 });
 
 it('keeps unwritten changes when a new Android Activity loads again', async () => {

@@ -1,24 +1,22 @@
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
 import {removeHistoryItem} from './history';
-import {dismissToast, isPersistentToast, showToast} from './toast';
+import {clearTransientToast, showToast} from './toast';
 import {expireUndo} from './undo';
 import {removeVocabItem} from './vocabulary';
 
 const TOAST_TIMEOUT_MS = 4000;
 const UNDO_TIMEOUT_MS = 5000;
 
-/** Expires the toast and the Undo offer. Each new toast or removal restarts its timeout. */
+/** Expires the transient toast and the Undo offer. Each new toast or removal restarts its timeout. */
 export const createTimeoutMiddleware = () => {
   const {middleware, startListening} = createListenerMiddleware();
 
   startListening({
     actionCreator: showToast,
-    effect: async (action, listener) => {
+    effect: async (_action, listener) => {
       listener.cancelActiveListeners();
-      if (!isPersistentToast(action.payload)) {
-        await listener.delay(TOAST_TIMEOUT_MS);
-        listener.dispatch(dismissToast());
-      }
+      await listener.delay(TOAST_TIMEOUT_MS);
+      listener.dispatch(clearTransientToast());
     },
   });
 

@@ -1,6 +1,12 @@
 import {addModal, setCurrentTab} from './navigation';
 import {startScan} from './scanner';
-import {dismissToast, showToast, toastSlice} from './toast';
+import {
+  clearTransientToast,
+  dismissToast,
+  selectToastKind,
+  showToast,
+  toastSlice,
+} from './toast';
 
 it.each([
   ['noWords', 'another toast', 'writeFailed', showToast('writeFailed')],
@@ -9,7 +15,11 @@ it.each([
   ['scanFailed', 'a modal', null, addModal('Search')],
   ['writeFailed', 'a tab change', 'writeFailed', setCurrentTab('History')],
   ['dataCorrupt', 'a new scan', 'dataCorrupt', startScan('scan-1')],
+  ['dataCorrupt', 'another toast', 'noWords', showToast('noWords')],
+  ['dataCorrupt', 'a timeout', 'dataCorrupt', clearTransientToast()],
   ['dataCorrupt', 'dismissal', null, dismissToast()],
 ])('%s followed by %s gives %s', (kind, _name, expectedKind, action) => {
-  expect(toastSlice.reducer({kind}, action).kind).toBe(expectedKind);
+  const toast = [showToast(kind), action].reduce(toastSlice.reducer, undefined);
+
+  expect(selectToastKind({toast})).toBe(expectedKind);
 });

@@ -18,10 +18,12 @@ export type ToastKind =
 const SCAN_TOAST_KINDS: (ToastKind | null)[] = ['noWords', 'scanFailed'];
 
 interface ToastState {
-  kind: ToastKind | null;
+  /** Hides the persistent toast until it is cleared. */
+  transientKind: ToastKind | null;
+  persistentKind: ToastKind | null;
 }
 
-const initialState: ToastState = {kind: null};
+const initialState: ToastState = {transientKind: null, persistentKind: null};
 
 /** A persistent toast stays until the user dismisses it. */
 export const isPersistentToast = (kind: ToastKind): boolean =>
@@ -31,20 +33,27 @@ export const toastSlice = createSlice({
   name: 'toast',
   initialState,
   reducers: {
-    showToast: (_state, action: PayloadAction<ToastKind>) => ({
-      kind: action.payload,
-    }),
+    showToast: (state, {payload: kind}: PayloadAction<ToastKind>) =>
+      isPersistentToast(kind)
+        ? {transientKind: null, persistentKind: kind}
+        : {...state, transientKind: kind},
+    clearTransientToast: state => {
+      state.transientKind = null;
+    },
     dismissToast: () => initialState,
   },
   extraReducers: builder => {
-    builder.addMatcher(isAnyOf(startScan, setCurrentTab, addModal), state =>
-      SCAN_TOAST_KINDS.includes(state.kind) ? initialState : state,
-    );
+    builder.addMatcher(isAnyOf(startScan, setCurrentTab, addModal), state => {
+      if (SCAN_TOAST_KINDS.includes(state.transientKind)) {
+        state.transientKind = null;
+      }
+    });
   },
   selectors: {
-    selectToastKind: state => state.kind,
+    selectToastKind: state => state.transientKind ?? state.persistentKind,
   },
 });
 
-export const {showToast, dismissToast} = toastSlice.actions;
+export const {showToast, clearTransientToast, dismissToast} =
+  toastSlice.actions;
 export const {selectToastKind} = toastSlice.selectors;

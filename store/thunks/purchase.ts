@@ -17,7 +17,7 @@ import {
   selectPurchase,
 } from '../purchase';
 import type {AsyncAppThunk} from '../rootState';
-import {dismissToast, showToast} from '../toast';
+import {clearTransientToast, showToast} from '../toast';
 
 const PRICE_TIMEOUT_MS = 15_000;
 
@@ -74,9 +74,7 @@ export const loadPrice =
     try {
       const {priceString} = await pTimeout(
         billingProvider.getProduct(REMOVE_ADS_PRODUCT_ID),
-        {
-          milliseconds: PRICE_TIMEOUT_MS,
-        },
+        {milliseconds: PRICE_TIMEOUT_MS},
       );
       dispatch(setPrice({status: 'available', priceString}));
     } catch {
@@ -90,7 +88,7 @@ const runBillingOperation =
     if (selectBillingOperation(getState()) !== null) {
       return;
     }
-    dispatch(dismissToast());
+    dispatch(clearTransientToast());
     dispatch(setBillingOperation(name));
     try {
       await dispatch(operation);

@@ -10,7 +10,7 @@ import {createVocabItem} from '../support/storeItems';
 import {launchApp, startProcess} from './driver/app';
 import {advanceTime} from './driver/clock';
 import {getRowWords} from './driver/list';
-import {lookUpWord} from './driver/scanner';
+import {lookUpWord, scanText} from './driver/scanner';
 import {
   getTitle,
   getToasts,
@@ -90,6 +90,22 @@ describe('with a corrupt row', () => {
 
     await pressButton('OK');
     expect(getToasts()).toEqual([]);
+  });
+
+  it('shows the message again after another toast', async () => {
+    await scanText('1984');
+
+    await advanceTime(4000);
+
+    expect(getToasts()).toEqual([CORRUPT_DATA_TOAST]);
+  });
+
+  it('keeps the message when a purchase starts', async () => {
+    await openTab('Settings');
+
+    await pressButton('Remove Ads');
+
+    expect(getToasts()).toEqual([CORRUPT_DATA_TOAST]);
   });
 
   it('keeps the other rows', async () => {
