@@ -57,6 +57,16 @@ it('takes no answer from a double tap on "Show meaning"', async () => {
   expect(queryText('1 of 2')).toBeOnTheScreen();
 });
 
+it('keeps the next meaning hidden after a double tap on "Got it"', async () => {
+  await launchOnVocabulary([createVocabItem('fox'), createVocabItem('apple')]);
+  await pressButton('Review 2 words');
+
+  await answerCard('Got it');
+  await sendEvent(queryButton('Show meaning'), 'press');
+
+  expect(queryText('Do you remember what it means?')).toBeOnTheScreen();
+});
+
 it('ends a round after 20 words, and offers the rest', async () => {
   await launchOnVocabulary(
     Array.from({length: 21}, (_, index) => createVocabItem(`word${index}`)),

@@ -7,7 +7,6 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
-import {Button} from '../../components/controls/Button';
 import {ThemedText} from '../../components/ThemedText';
 import {Headword} from '../../components/words/Headword';
 import {NoteText} from '../../components/words/NoteText';
@@ -20,9 +19,9 @@ import {useServices} from '../../services/ServicesContext';
 import type {ReviewAnswer} from '../../store/reviewSchedule';
 import {findSavedEntry} from '../../store/savedEntry';
 import type {VocabItem} from '../../store/vocabulary';
-import {AnswerButtons} from './AnswerButtons';
 import {Meaning} from './Meaning';
 import {messages} from './messages';
+import {ReviewActions} from './ReviewActions';
 
 const CARD_PADDING = 24;
 const SHORT_SCREEN_HEIGHT = 568;
@@ -91,14 +90,11 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
         </Pressable>
       </ScrollView>
       <View style={styles.actions}>
-        {isRevealed ? (
-          <AnswerButtons onAnswer={onAnswer} />
-        ) : (
-          <Button
-            label={formatMessage(messages.reveal)}
-            onPress={revealMeaning}
-          />
-        )}
+        <ReviewActions
+          isRevealed={isRevealed}
+          onReveal={revealMeaning}
+          onAnswer={onAnswer}
+        />
       </View>
     </View>
   );

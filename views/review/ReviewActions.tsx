@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import type {FC, PropsWithChildren} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
@@ -7,14 +7,26 @@ import type {ReviewAnswer} from '../../store/reviewSchedule';
 import {messages} from './messages';
 
 interface Props {
+  isRevealed: boolean;
+  onReveal(): void;
   onAnswer(answer: ReviewAnswer): void;
 }
 
-export const AnswerButtons: FC<Props> = ({onAnswer}) => {
-  const {formatMessage} = useIntl();
+/** Each row replaces the button that was just tapped, so it ignores the rest of a double tap. */
+const ButtonRow: FC<PropsWithChildren> = ({children}) => {
   const isGuarded = useDoubleTapGuard();
   return (
-    <View style={[styles.buttons, isGuarded && styles.inputBlocked]}>
+    <View style={[styles.row, isGuarded && styles.inputBlocked]}>
+      {children}
+    </View>
+  );
+};
+
+export const ReviewActions: FC<Props> = ({isRevealed, onReveal, onAnswer}) => {
+  const {formatMessage} = useIntl();
+  // The keys remount the row, which restarts its guard.
+  return isRevealed ? (
+    <ButtonRow key="answer">
       <Button
         label={formatMessage(messages.again)}
         variant="secondary"
@@ -26,12 +38,20 @@ export const AnswerButtons: FC<Props> = ({onAnswer}) => {
         style={styles.button}
         onPress={() => onAnswer('gotIt')}
       />
-    </View>
+    </ButtonRow>
+  ) : (
+    <ButtonRow key="reveal">
+      <Button
+        label={formatMessage(messages.reveal)}
+        style={styles.button}
+        onPress={onReveal}
+      />
+    </ButtonRow>
   );
 };
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: 10},
+  row: {flexDirection: 'row', gap: 10},
   inputBlocked: {pointerEvents: 'box-only'},
   button: {flex: 1},
 });
