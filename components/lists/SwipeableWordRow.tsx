@@ -1,4 +1,4 @@
-import {useLayoutEffect, useRef, type FC} from 'react';
+import {useLayoutEffect, useRef, useState, type FC} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -33,16 +33,18 @@ export const SwipeableWordRow: FC<Props> = ({
   const styles = useThemedStyles(createStyles);
   const swipeableRef = useRef<SwipeableMethods>(null);
   const rowHeightRef = useRef(0);
+  const [removalCount, setRemovalCount] = useState(0);
   const collapsedHeight = useSharedValue(0);
   const collapseStyle = useAnimatedStyle(() => ({
     marginBottom: -collapsedHeight.get(),
   }));
 
-  // The list recycles this component for another item after a removal.
+  // A removal does not unmount this component: the list recycles it for another item, or a
+  // hidden tab keeps it for the same item, which Undo can restore.
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
     collapsedHeight.set(0);
-  }, [itemId, collapsedHeight]);
+  }, [itemId, removalCount, collapsedHeight]);
 
   const collapseAndRemove = () => {
     // The keyboard would cover the Undo toast.
@@ -50,7 +52,10 @@ export const SwipeableWordRow: FC<Props> = ({
     collapsedHeight.set(
       withTiming(rowHeightRef.current, {duration: COLLAPSE_DURATION_MS}),
     );
-    setTimeout(onRemove, COLLAPSE_DURATION_MS);
+    setTimeout(() => {
+      onRemove();
+      setRemovalCount(count => count + 1);
+    }, COLLAPSE_DURATION_MS);
   };
 
   const renderRemoveAction = () => (

@@ -5,7 +5,12 @@ import {
 } from '../support/storeItems';
 import {launchApp} from './driver/app';
 import {advanceTime} from './driver/clock';
-import {getRowWords, swipeRow} from './driver/list';
+import {
+  getRowWords,
+  isRowCollapsed,
+  startRowRemoval,
+  swipeRow,
+} from './driver/list';
 import {
   getToasts,
   openTab,
@@ -78,6 +83,17 @@ it('keeps Undo after the sheet closes', async () => {
   await pressButton('Undo');
 
   expect(getRowWords()).toEqual(['fox', 'apple']);
+});
+
+it('expands a row that was removed and restored while its tab was hidden', async () => {
+  await startRowRemoval('fox');
+  await openTab('Settings');
+  await advanceTime(1000);
+
+  await pressButton('Undo');
+  await openTab('Vocabulary');
+
+  expect(isRowCollapsed('fox')).toBe(false);
 });
 
 it('restores a deleted History row', async () => {

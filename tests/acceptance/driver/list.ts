@@ -1,8 +1,10 @@
 import {within} from '@testing-library/react-native';
+import {getAnimatedStyle} from 'react-native-reanimated';
 import {getVisibleView} from '../../mocks/navigation';
 import {advanceTime} from './clock';
 import {getTextContent, queryButton, sendEvent} from './screen';
 
+const ROW_HEIGHT = 70;
 const ROW_COLLAPSE_MS = 250;
 
 /** FlashList recycles its cells, so the tree's order is not the order on screen. */
@@ -28,9 +30,27 @@ export const getSectionTitles = () =>
     within(cell).queryAllByRole('heading').map(getTextContent),
   );
 
+const getCollapsibleView = word => {
+  let view = queryButton(word);
+  while (view.type !== 'View' || !('marginBottom' in getAnimatedStyle(view))) {
+    view = view.parent;
+  }
+  return view;
+};
+
+export const isRowCollapsed = word =>
+  getAnimatedStyle(getCollapsibleView(word)).marginBottom < 0;
+
 /** Emits the result of a full swipe. The gesture needs native layout, so Playwright covers it. */
-export const swipeRow = async word => {
+export const startRowRemoval = async word => {
+  await sendEvent(getCollapsibleView(word), 'layout', {
+    nativeEvent: {layout: {height: ROW_HEIGHT}},
+  });
   await sendEvent(queryButton(word), 'swipeableWillOpen');
+};
+
+export const swipeRow = async word => {
+  await startRowRemoval(word);
   await advanceTime(ROW_COLLAPSE_MS);
 };
 
