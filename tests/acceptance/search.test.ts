@@ -89,6 +89,17 @@ describe('from Scanner', () => {
     expect(getTitle()).toBe('goose');
   });
 
+  it.each([
+    ['a space', ' '],
+    ['a zero-width space', '\u200b'],
+  ])('looks up nothing for %s', async (_name, query) => {
+    await typeText(FIELD_LABEL, query);
+
+    await sendEvent(queryLabel(FIELD_LABEL), 'submitEditing');
+
+    expect(await readStoredHistory()).toEqual([]);
+  });
+
   it('stops the camera until Cancel', async () => {
     expect(camera.isRunning).toBe(false);
 

@@ -6,6 +6,7 @@ import {TextButton} from '../../components/controls/TextButton';
 import {MessagePanel} from '../../components/layout/MessagePanel';
 import {Screen} from '../../components/layout/Screen';
 import {commonMessages} from '../../components/messages';
+import {normalizeWord} from '../../dictionary/normalizeWord';
 import {SCREEN_MARGIN} from '../../helpers/layout';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
@@ -23,7 +24,7 @@ export const Search: FC = () => {
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectSearchQuery);
   const requestCount = useAppSelector(selectSearchRequestCount);
-  const word = query.trim();
+  const word = normalizeWord(query);
 
   const submitQuery = () => {
     if (word !== '') {
