@@ -105,6 +105,12 @@ describe('sentence', () => {
     expect(queryText(SENTENCE)).toBeOnTheScreen();
   });
 
+  it('is shown for a match by word parts', async () => {
+    await lookUpWord('unelected', 'The board was unelected.');
+
+    expect(queryText('The board was unelected.')).toBeOnTheScreen();
+  });
+
   it('highlights the word', async () => {
     await lookUpWord('lantern', PAGE_TEXT);
 

@@ -40,6 +40,17 @@ it('shows and removes a saved headword that the dictionary lacks', async () => {
   expect(readStoredVocabulary()).toEqual([]);
 });
 
+it.each([
+  ['has no match', 'zzqx'],
+  ['matches only by its parts', 'unelected'],
+])('shows the note of a saved headword that %s', async (_name, headword) => {
+  await launchOnVocabulary([createVocabItem(headword, {note: 'Chapter 3'})]);
+
+  await pressButton(headword);
+
+  expect(queryText('Chapter 3')).toBeOnTheScreen();
+});
+
 describe('with saved words', () => {
   beforeEach(() =>
     launchOnVocabulary(
@@ -102,6 +113,12 @@ describe('with saved words', () => {
     await typeText('Search vocabulary', ' CAFÉ ');
 
     expect(getRowWords()).toEqual(['cafe']);
+  });
+
+  it('keeps the review button for a query of only spaces', async () => {
+    await typeText('Search vocabulary', ' ');
+
+    expect(queryButton('Review 3 words')).toBeOnTheScreen();
   });
 
   it('offers the dictionary when no word starts with the query', async () => {

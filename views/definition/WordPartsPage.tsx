@@ -9,6 +9,7 @@ import {Corrections} from './Corrections';
 import {EntryLinks} from './EntryLinks';
 import {messages} from './messages';
 import {PageLayout} from './PageLayout';
+import {SentenceAndNote} from './SentenceAndNote';
 import {SheetHeadword} from './SheetHeadword';
 
 interface Props extends SheetPage {
@@ -35,6 +36,7 @@ export const WordPartsPage: FC<Props> = ({word, sentence, parts}) => {
         words={parts.map(part => part.headword)}
         sentence={sentence}
       />
+      <SentenceAndNote headword={word} sentence={sentence} />
       <Corrections word={word} sentence={sentence} />
     </PageLayout>
   );

@@ -62,7 +62,7 @@ export const VocabularyList: FC<Props> = ({items}) => {
           scrollResetKey={`${sortOrder} ${query}`}
           keyExtractor={item => item.id}
           ListHeaderComponent={
-            query === '' ? <ReviewButton items={items} /> : null
+            query.trim() === '' ? <ReviewButton items={items} /> : null
           }
           renderItem={({item, index}) => (
             <CardRow
