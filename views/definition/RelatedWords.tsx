@@ -1,13 +1,13 @@
 import {useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../components/controls/Chip';
 import {TextButton} from '../../components/controls/TextButton';
 import {ThemedText} from '../../components/ThemedText';
 import type {Sentence} from '../../recognition/types';
 import {useAppDispatch} from '../../store/hooks';
 import {lookUpInSheet} from '../../store/thunks/sheet';
 import {messages} from './messages';
+import {RelatedWordChip} from './RelatedWordChip';
 
 const COLLAPSED_WORD_COUNT = 8;
 
@@ -39,7 +39,7 @@ export const RelatedWords: FC<Props> = ({
       </ThemedText>
       <View style={styles.chips}>
         {words.slice(0, visibleCount).map(word => (
-          <Chip
+          <RelatedWordChip
             key={word}
             label={word}
             isOutlined={isOutlined}

@@ -2,9 +2,9 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {CloseButton} from '../../components/controls/CloseButton';
-import {ProgressBar} from '../../components/controls/ProgressBar';
 import {ThemedText} from '../../components/ThemedText';
 import {messages} from './messages';
+import {ProgressBar} from './ProgressBar';
 
 interface Props {
   answeredCount: number;

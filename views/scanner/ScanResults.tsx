@@ -1,11 +1,11 @@
 import {memo} from 'react';
 import {useIntl} from 'react-intl';
-import {CameraHint} from '../../components/camera/CameraHint';
 import {ChipStrip} from '../../components/camera/ChipStrip';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsScanning, selectScanResult} from '../../store/scanner';
 import {openChip} from '../../store/thunks/scan';
 import {selectToastKind} from '../../store/toast';
+import {CameraHint} from './CameraHint';
 import {messages} from './messages';
 
 interface Props {

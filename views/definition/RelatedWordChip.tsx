@@ -1,10 +1,10 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import UiChip from 'react-native-ui-lib/chip';
+import {ThemedText} from '../../components/ThemedText';
 import type {ColorTokens} from '../../helpers/colors';
 import {MIN_TARGET_SIZE, PRESSED_OPACITY} from '../../helpers/layout';
 import {useThemedStyles} from '../../helpers/theme';
-import {ThemedText} from '../ThemedText';
 
 const CHIP_HEIGHT = 38;
 
@@ -14,7 +14,7 @@ interface Props {
   onPress(): void;
 }
 
-export const Chip: FC<Props> = ({label, isOutlined, onPress}) => {
+export const RelatedWordChip: FC<Props> = ({label, isOutlined, onPress}) => {
   const styles = useThemedStyles(createStyles);
   return (
     <UiChip

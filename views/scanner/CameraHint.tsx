@@ -1,9 +1,9 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
+import {GlassSurface} from '../../components/GlassSurface';
+import {ThemedText} from '../../components/ThemedText';
 import {RADII, SCREEN_MARGIN} from '../../helpers/layout';
 import {MAX_CONTROL_FONT_SCALE} from '../../helpers/typography';
-import {GlassSurface} from '../GlassSurface';
-import {ThemedText} from '../ThemedText';
 
 interface Props {
   text: string;
