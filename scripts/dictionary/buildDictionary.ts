@@ -1,6 +1,7 @@
 import path from 'node:path';
 import {encodeWordRow} from '../../dictionary/storage/wordRow';
 import {createLexicon} from './createLexicon';
+import {readCmuPronunciations} from './sources/readCmuPronunciations';
 import {readIrregularForms} from './sources/readIrregularForms';
 import {readScowlLevels} from './sources/readScowlLevels';
 import {
@@ -35,7 +36,8 @@ const lexicon = createLexicon({
   offensiveWords: readSupplementList('offensive-words').flat(),
 });
 const records = createWordRecords(lexicon);
-const {entryRows, definitionRows} = createEntryRows(createEntries(lexicon));
+const entries = createEntries(lexicon, readCmuPronunciations());
+const {entryRows, definitionRows} = createEntryRows(entries);
 
 writeDataFiles(OUTPUT_DIRECTORY, {
   shards: {

@@ -16,8 +16,12 @@ export const groupBy = <Item, Key>(
 export const sortBy = <Item>(
   items: Item[],
   getSortKeys: (item: Item) => (number | string)[],
-): Item[] =>
-  items
+): Item[] => {
+  // Most words have one sense and at most one base, and their sort keys are costly to compute.
+  if (items.length <= 1) {
+    return items;
+  }
+  return items
     .map(item => ({item, keys: getSortKeys(item)}))
     .sort((first, second) => {
       const index = first.keys.findIndex(
@@ -29,6 +33,7 @@ export const sortBy = <Item>(
       return first.keys[index] < second.keys[index] ? -1 : 1;
     })
     .map(({item}) => item);
+};
 
 export const removeDuplicates = <Item>(items: Item[]): Item[] => [
   ...new Set(items),

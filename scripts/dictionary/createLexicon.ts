@@ -4,6 +4,7 @@ import {generateInflections} from './rules/generateInflections';
 import {isMostlyOffensive, labelOffensiveSense} from './rules/offensiveSenses';
 import {orderSenses} from './rules/orderSenses';
 import {isMultiWordProperName} from './rules/properNames';
+import {matchesInflectionPos} from './rules/senseQueries';
 import {shareTagCounts} from './rules/shareTagCounts';
 import type {
   Inflection,
@@ -54,11 +55,11 @@ export const createLexicon = (sources: Sources): Lexicon => {
   const sensesByHeadword = mergeSenses(sources);
   const senseGroups = [...sensesByHeadword.values()];
   const irregularInflections = sources.irregularForms.filter(
-    ({form, base, pos}) =>
-      form !== base &&
+    inflection =>
+      inflection.form !== inflection.base &&
       sensesByHeadword
-        .get(base)
-        ?.some(sense => sense.pos === (pos ?? sense.pos)),
+        .get(inflection.base)
+        ?.some(sense => matchesInflectionPos(sense, inflection)),
   );
   const regularInflections = senseGroups.flatMap(senses =>
     generateInflections(senses, scowlLevels),

@@ -12,10 +12,12 @@ interface DictionaryData {
   spellingBuckets: SpellingBucket[];
 }
 
+const VERSION_HASH_LENGTH = 7;
+
 const createManifest = (data: DictionaryData) => {
   const hash = createHash('sha256').update(JSON.stringify(data)).digest('hex');
   return {
-    version: `WordNet ${wordNetDatabase.version} (${hash.slice(0, 7)})`,
+    version: `WordNet ${wordNetDatabase.version} (${hash.slice(0, VERSION_HASH_LENGTH)})`,
     firstKeys: Object.fromEntries(
       TABLE_NAMES.map(tableName => [
         tableName,
@@ -28,6 +30,7 @@ const createManifest = (data: DictionaryData) => {
 /** Returns the content of each data file by file name. */
 const createDataFiles = (data: DictionaryData): Map<string, string> => {
   const files = new Map<string, string>();
+  // Both functions return the source code of the loaders for the files that they add.
   const addJsonFile = (baseName: string, content: unknown): string => {
     files.set(`${baseName}.json`, JSON.stringify(content));
     // Metro bundles only `require` calls with a literal path.

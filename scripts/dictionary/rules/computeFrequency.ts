@@ -4,6 +4,7 @@ import {getSenses, listInheritedSenses} from './lexiconQueries';
 import {isRareWord} from './rareWords';
 import {isProperName, isSupplementSense, sumTagCounts} from './senseQueries';
 
+/** A score starts at this value minus the word's level, so that every word scores above 0. */
 const ZERO_SCORE_LEVEL = 95;
 const POINTS_PER_TAG_DOUBLING = 5;
 /** The share of a base's tags that counts toward the score of each of its forms. */

@@ -1,5 +1,5 @@
 import type {InflectionsByForm, SourceSense} from '../types';
-import {listWordsAndBases} from './splitWords';
+import {collectWordsAndBases} from './splitWords';
 
 /** Returns, by word, the number of distinct definitions and examples that use it or its forms. */
 export const countGlosses = (
@@ -11,7 +11,7 @@ export const countGlosses = (
   );
   const glossCounts = new Map<string, number>();
   for (const gloss of glosses) {
-    for (const word of new Set(listWordsAndBases(gloss, inflectionsByForm))) {
+    for (const word of collectWordsAndBases(gloss, inflectionsByForm)) {
       glossCounts.set(word, (glossCounts.get(word) ?? 0) + 1);
     }
   }

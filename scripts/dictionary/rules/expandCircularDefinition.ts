@@ -5,8 +5,10 @@ import {splitWords} from './splitWords';
 
 /** A longer definition says something of its own beside the base. */
 const MAX_CIRCULAR_WORD_COUNT = 7;
-const STEM_LENGTH = 3;
+/** A derived word starts with this many letters of its base. */
+const SHARED_PREFIX_LENGTH = 3;
 
+// A base this common needs no explanation.
 const BASIC_LEVEL = 10;
 const MIN_BASIC_TAG_COUNT = 8;
 
@@ -23,7 +25,7 @@ const isBasicWord = (lexicon: Lexicon, word: string): boolean =>
   sumTagCounts(getSenses(lexicon, word)) >= MIN_BASIC_TAG_COUNT;
 
 const isDerivedFrom = (headword: string, base: string): boolean =>
-  headword.startsWith(base.slice(0, STEM_LENGTH)) &&
+  headword.startsWith(base.slice(0, SHARED_PREFIX_LENGTH)) &&
   !splitWords(headword).includes(base);
 
 const findCircularBase = ({
@@ -52,7 +54,8 @@ const resolveBaseSense = (
     ({definition}) => definition === base.definition,
   );
   const literarySense = senses.find(
-    item => isLiterarySense(item) && item.pos === linkedSense?.pos,
+    candidate =>
+      isLiterarySense(candidate) && candidate.pos === linkedSense?.pos,
   );
   return sense.senseNumber === 1 && literarySense ? literarySense : linkedSense;
 };

@@ -1,5 +1,5 @@
 import type {InflectionsByForm} from '../types';
-import {listWordsAndBases, splitWords} from './splitWords';
+import {collectWordsAndBases, splitWords} from './splitWords';
 
 /** A synset's examples are shared by its synonyms. Keeps those that use `headword` or its forms. */
 export const filterExamples = (
@@ -8,6 +8,6 @@ export const filterExamples = (
   inflectionsByForm: InflectionsByForm,
 ): string[] =>
   examples.filter(example => {
-    const wordsAndBases = listWordsAndBases(example, inflectionsByForm);
-    return splitWords(headword).every(word => wordsAndBases.includes(word));
+    const wordsAndBases = collectWordsAndBases(example, inflectionsByForm);
+    return splitWords(headword).every(word => wordsAndBases.has(word));
   });

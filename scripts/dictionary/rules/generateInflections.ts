@@ -4,7 +4,14 @@ import type {Inflection, ScowlLevels, SourceSense} from '../types';
 import {listRegularForms} from './regularForms';
 import {isProperName, isSupplementSense} from './senseQueries';
 
+/** "to stay", or "in Scots, to go". */
 const INFINITIVE_DEFINITION = /^(?:[^;]*[,:] )?to /;
+const CAPITALIZED_WORD = /^[A-Z][a-z]{2,}$/;
+const LOWERCASE_WORD = /^[a-z]+$/;
+
+// Two-letter verbs inflect ("go"). Other words that short are mostly letters and symbols.
+const MIN_VERB_LENGTH = 2;
+const MIN_NON_VERB_LENGTH = 3;
 
 /** The supplement defines a base verb as "to …". Any other verb there is a form already: "wast". */
 const isInflectedVerb = (sense: SourceSense): boolean =>
@@ -17,15 +24,16 @@ const isInflectable = (sense: SourceSense): boolean => {
   if (isProperName(sense)) {
     const isTaxon = sense.topic === 'plant' || sense.topic === 'animal';
     return (
-      /^[A-Z][a-z]{2,}$/.test(sense.spelling) && !sense.isInstance && !isTaxon
+      CAPITALIZED_WORD.test(sense.spelling) && !sense.isInstance && !isTaxon
     );
   }
-  const minLength = sense.pos === 'verb' ? 2 : 3;
+  const minLength =
+    sense.pos === 'verb' ? MIN_VERB_LENGTH : MIN_NON_VERB_LENGTH;
   return (
     sense.source !== 'function-words' &&
     !isInflectedVerb(sense) &&
     sense.headword.length >= minLength &&
-    /^[a-z]+$/.test(sense.headword)
+    LOWERCASE_WORD.test(sense.headword)
   );
 };
 

@@ -1,11 +1,15 @@
 import {removeDuplicates, sortBy} from '../collections';
 import type {Lexicon, SourceSense} from '../types';
-import {sumTagCounts} from './senseQueries';
+import {matchesInflectionPos, sumTagCounts} from './senseQueries';
 
 const MAX_FAMILIAR_LEVEL = 35;
 
+/** Infinity for a word that SCOWL does not list. */
+export const getScowlLevel = (lexicon: Lexicon, word: string): number =>
+  lexicon.scowlLevels.get(word) ?? Infinity;
+
 export const isFamiliar = (lexicon: Lexicon, word: string): boolean =>
-  (lexicon.scowlLevels.get(word) ?? Infinity) <= MAX_FAMILIAR_LEVEL;
+  getScowlLevel(lexicon, word) <= MAX_FAMILIAR_LEVEL;
 
 export const getSenses = (lexicon: Lexicon, word: string): SourceSense[] =>
   lexicon.sensesByHeadword.get(word) ?? [];
@@ -20,7 +24,7 @@ export const findProducingSenses = (
   return getSenses(lexicon, base).filter(sense =>
     inflections.some(
       inflection =>
-        inflection.base === base && (inflection.pos ?? sense.pos) === sense.pos,
+        inflection.base === base && matchesInflectionPos(sense, inflection),
     ),
   );
 };
@@ -30,7 +34,7 @@ export const listBases = (lexicon: Lexicon, form: string): string[] => {
   const inflections = lexicon.inflectionsByForm.get(form) ?? [];
   return sortBy(removeDuplicates(inflections.map(({base}) => base)), base => [
     -sumTagCounts(findProducingSenses(lexicon, form, base)),
-    lexicon.scowlLevels.get(base) ?? Infinity,
+    getScowlLevel(lexicon, base),
     -base.length, // "tinged" is from "tinge" rather than "ting".
   ]);
 };

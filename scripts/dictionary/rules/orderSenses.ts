@@ -11,13 +11,17 @@ import {
 /** Breaks a tie between parts of speech with equal tag counts. */
 const POS_ORDER: PartOfSpeech[] = ['noun', 'adjective', 'verb', 'adverb'];
 
+// Lower tiers come first.
+const SUPPLEMENT_TIERS = {functionWord: 0, current: 1, archaic: 2};
+const WORDNET_TIERS = {ordinary: 0, untaggedName: 1, offensive: 2};
+
 const listAdjectiveDerivatives = (word: string): string[] => {
   const stem = word.replace(/y$/, 'i');
   const adverb = word.endsWith('le') ? word.replace(/e$/, 'y') : `${stem}ly`;
   return [adverb, `${word}ally`, `${stem}ness`];
 };
 
-/** An adjective in real use has an attested derivative: "sanguinely" puts the color second. */
+/** An adjective precedes `POS_ORDER` if SCOWL lists a derivative of it, such as "sanguinely". */
 const getPosRank = (
   {headword, pos}: SourceSense,
   scowlLevels: ScowlLevels,
@@ -29,16 +33,20 @@ const getPosRank = (
 
 const getWordNetTier = (sense: SourceSense): number => {
   if (isOffensiveSense(sense)) {
-    return 2;
+    return WORDNET_TIERS.offensive;
   }
-  return isProperName(sense) && sense.tagCount === 0 ? 1 : 0;
+  return isProperName(sense) && sense.tagCount === 0
+    ? WORDNET_TIERS.untaggedName
+    : WORDNET_TIERS.ordinary;
 };
 
 const getSupplementTier = ({source}: SourceSense): number => {
   if (source === 'function-words') {
-    return 0;
+    return SUPPLEMENT_TIERS.functionWord;
   }
-  return source === 'archaic' ? 2 : 1;
+  return source === 'archaic'
+    ? SUPPLEMENT_TIERS.archaic
+    : SUPPLEMENT_TIERS.current;
 };
 
 /** WordNet describes "lentil" as a plant first. Unless that sense is more frequent, food leads. */

@@ -1,6 +1,7 @@
 import type {WordClass} from '../../../dictionary/types';
 import type {Lexicon, SourceSense} from '../types';
 import {
+  getScowlLevel,
   getSenses,
   isFamiliar,
   listBases,
@@ -29,10 +30,10 @@ const hasEverydayUsage = (lexicon: Lexicon, word: string): boolean => {
 
 const isEverydayWord = (lexicon: Lexicon, word: string): boolean =>
   lexicon.everydayWords.has(word) ||
-  (lexicon.scowlLevels.get(word) ?? Infinity) <= MAX_EVERYDAY_LEVEL ||
+  getScowlLevel(lexicon, word) <= MAX_EVERYDAY_LEVEL ||
   (isFamiliar(lexicon, word) && hasEverydayUsage(lexicon, word));
 
-/** The frequency sources predate "wifi", and undercount "Mr", "don't" and "oops". */
+/** The frequency sources predate "wifi", omit proper names, and undercount "Mr", "don't" and "oops". */
 const isUndercounted = (senses: SourceSense[]): boolean =>
   senses.every(sense => sense.source === 'modern' || isProperName(sense)) ||
   (senses[0].source !== 'archaic' &&
@@ -45,10 +46,9 @@ export const isRareWord = (lexicon: Lexicon, word: string): boolean => {
     ...listInheritedSenses(lexicon, word),
   ];
   return (
-    ![word, ...bases].some(item => isEverydayWord(lexicon, item)) &&
+    ![word, ...bases].some(wordOrBase => isEverydayWord(lexicon, wordOrBase)) &&
     (isLiterarySense(senses[0]) ||
       sumTagCounts(senses) <= MAX_RARE_TAG_COUNT) &&
-    !senses.every(isProperName) &&
     !isUndercounted(senses)
   );
 };

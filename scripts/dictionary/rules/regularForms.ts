@@ -1,6 +1,9 @@
 import type {PartOfSpeech} from '../../../dictionary/types';
 
 const ENDS_IN_CONSONANT_AND_Y = /[^aeiou]y$/;
+const ENDS_IN_SIBILANT = /(?:[sxz]|sh)$/;
+/** Excludes "be", "agree", "hoe" and "dye", which keep their e before -ing. */
+const ENDS_IN_SILENT_E = /.[^eoy]e$/;
 const ENDS_IN_SHORT_SYLLABLE = /(?:^|[^aeiou]|qu)[aeiou][^aeiouwxy]$/;
 const ONE_SYLLABLE = /^(?:s?qu|y?[^aeiouy]*)[aeiou][^aeiou]$/;
 
@@ -8,9 +11,10 @@ const appendS = (base: string): string[] => {
   if (ENDS_IN_CONSONANT_AND_Y.test(base)) {
     return [`${base.slice(0, -1)}ies`];
   }
-  if (/(?:[sxz]|sh)$/.test(base)) {
+  if (ENDS_IN_SIBILANT.test(base)) {
     return [`${base}es`];
   }
+  // The spelling does not decide: churches but stomachs, pianos but potatoes.
   if (base.endsWith('ch')) {
     return [`${base}es`, `${base}s`];
   }
@@ -46,7 +50,7 @@ const appendIng = (base: string): string[] => {
   if (base.endsWith('ie')) {
     return [`${base.slice(0, -2)}ying`];
   }
-  return /.[^eoy]e$/.test(base)
+  return ENDS_IN_SILENT_E.test(base)
     ? [`${base.slice(0, -1)}ing`, `${base}ing`]
     : listStems(base).map(stem => `${stem}ing`);
 };

@@ -1,7 +1,7 @@
 import {removeDuplicates, sortBy} from '../collections';
 import type {Lexicon, SourceSense} from '../types';
 import {getSenses, isFamiliar} from './lexiconQueries';
-import {resolveHeadwords} from './resolveHeadwords';
+import {resolveMainHeadword} from './resolveHeadwords';
 import {
   isOffensiveSense,
   isProperName,
@@ -15,7 +15,10 @@ const MAX_SIMILAR_WORD_COUNT = 6;
 /** With this many tags on a word, a sense that has none is negligible. */
 const WELL_ATTESTED_TAG_COUNT = 40;
 
-// A synonym's rank is the rank of its sense plus these penalties.
+const MIN_USUAL_MEANING_TAG_COUNT = 3;
+
+// Synonyms sort by the sum of these penalties, less 1 for each doubling of their sense's tags.
+const PENALTY_PER_SENSE_INDEX = 0.5;
 const UNUSUAL_MEANING_PENALTY = 1.5;
 const SECONDARY_MEANING_PENALTY = 1;
 const UNFAMILIAR_WORD_PENALTY = 3;
@@ -36,20 +39,25 @@ const selectOrdinarySenses = (senses: SourceSense[]): SourceSense[] => {
 
 const removeSeparators = (word: string): string => word.replace(/[ .-]/g, '');
 
-const selectLinks = (lexicon: Lexicon, headword: string, words: string[]) =>
+/** Keeps the words that open another entry and are not offensive. */
+const selectLinkableWords = (
+  lexicon: Lexicon,
+  headword: string,
+  words: string[],
+) =>
   removeDuplicates(words)
     .filter(
       word =>
         lexicon.sensesByHeadword.has(word) &&
         !lexicon.offensiveWords.has(word) &&
         removeSeparators(word) !== removeSeparators(headword) &&
-        resolveHeadwords(lexicon, word)[0] !== headword,
+        resolveMainHeadword(lexicon, word) !== headword,
     )
     .slice(0, MAX_RELATED_WORD_COUNT);
 
 /** A synonym that the corpus tags repeatedly in this sense has no penalty. */
 const computePenalty = (lexicon: Lexicon, synonymSense: SourceSense): number =>
-  synonymSense.tagCount > 2
+  synonymSense.tagCount >= MIN_USUAL_MEANING_TAG_COUNT
     ? 0
     : UNUSUAL_MEANING_PENALTY +
       (synonymSense.senseNumber === 1 ? 0 : SECONDARY_MEANING_PENALTY) +
@@ -57,7 +65,7 @@ const computePenalty = (lexicon: Lexicon, synonymSense: SourceSense): number =>
         ? 0
         : UNFAMILIAR_WORD_PENALTY);
 
-const listCandidates = (lexicon: Lexicon, sense: SourceSense) => [
+const listSynonymCandidates = (lexicon: Lexicon, sense: SourceSense) => [
   ...sense.synonyms.flatMap(word => {
     const synonymSense = getSenses(lexicon, word).find(
       ({definition}) => definition === sense.definition,
@@ -80,21 +88,24 @@ const listCandidates = (lexicon: Lexicon, sense: SourceSense) => [
 export const listSynonyms = (lexicon: Lexicon, headword: string): string[] => {
   const senses = selectOrdinarySenses(getSenses(lexicon, headword));
   const candidates = senses.flatMap((sense, senseIndex) => {
-    const senseRank = senseIndex / 2 - Math.log2(1 + sense.tagCount);
-    return listCandidates(lexicon, sense).map(({word, penalty, tagCount}) => ({
-      word,
-      sortKeys: [senseRank + penalty, -tagCount],
-    }));
+    const sensePenalty =
+      senseIndex * PENALTY_PER_SENSE_INDEX - Math.log2(1 + sense.tagCount);
+    return listSynonymCandidates(lexicon, sense).map(
+      ({word, penalty, tagCount}) => ({
+        word,
+        sortKeys: [sensePenalty + penalty, -tagCount],
+      }),
+    );
   });
   const rankedWords = sortBy(candidates, ({sortKeys}) => sortKeys).map(
     ({word}) => word,
   );
-  return selectLinks(lexicon, headword, rankedWords);
+  return selectLinkableWords(lexicon, headword, rankedWords);
 };
 
 export const listAntonyms = (lexicon: Lexicon, headword: string): string[] => {
   const senses = selectOrdinarySenses(getSenses(lexicon, headword));
-  return selectLinks(
+  return selectLinkableWords(
     lexicon,
     headword,
     senses.flatMap(sense => sense.antonyms),

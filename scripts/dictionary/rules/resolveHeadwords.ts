@@ -22,6 +22,7 @@ const isPluralWithOwnMeaning: Condition = (lexicon, form) =>
 const isInSupplement: Condition = (lexicon, form) =>
   getSenses(lexicon, form).some(isSupplementSense);
 
+/** A word in -ics names a discipline: "mechanics" is more than the plural of "mechanic". */
 const isPluralOfFamiliarWord: Condition = (lexicon, form, base) =>
   form.endsWith('s') &&
   !form.endsWith('ics') &&
@@ -31,7 +32,7 @@ const isPluralOfFamiliarWord: Condition = (lexicon, form, base) =>
 const isNameSpelledLikeFamiliarForm: Condition = (lexicon, form) =>
   getSenses(lexicon, form).every(isProperName) && isFamiliar(lexicon, form);
 
-const isFrequentBesideBase: Condition = (lexicon, form, base) =>
+const isFrequentRelativeToBase: Condition = (lexicon, form, base) =>
   sumTagCounts(getSenses(lexicon, form)) + 1 >=
   MIN_TAG_COUNT_RATIO *
     (sumTagCounts(findProducingSenses(lexicon, form, base)) + 1);
@@ -61,13 +62,14 @@ const FOLDING_RULES: [Condition, 'keep' | 'fold'][] = [
   [isInSupplement, 'keep'], // smoked
   [isPluralOfFamiliarWord, 'fold'], // clams
   [isNameSpelledLikeFamiliarForm, 'fold'], // fed
-  [isFrequentBesideBase, 'keep'], // building
+  [isFrequentRelativeToBase, 'keep'], // building
   [isVerb, 'keep'], // smelt
   [hasFamiliarPlural, 'keep'], // rose
   [isAgentNoun, 'keep'], // opener
 ];
 
-const resolveEntry = (lexicon: Lexicon, word: string): string => {
+/** Returns the headword of the entry that `word` opens. */
+export const resolveMainHeadword = (lexicon: Lexicon, word: string): string => {
   const [base] = listBases(lexicon, word);
   if (base === undefined) {
     return word;
@@ -75,13 +77,13 @@ const resolveEntry = (lexicon: Lexicon, word: string): string => {
   const rule = lexicon.sensesByHeadword.has(word)
     ? FOLDING_RULES.find(([condition]) => condition(lexicon, word, base))
     : undefined;
-  return rule?.[1] === 'keep' ? word : resolveEntry(lexicon, base);
+  return rule?.[1] === 'keep' ? word : resolveMainHeadword(lexicon, base);
 };
 
 /** Returns the entry that `word` opens, then its alternates. */
 export const resolveHeadwords = (lexicon: Lexicon, word: string): string[] =>
   removeDuplicates(
-    [word, ...listBases(lexicon, word)].map(item =>
-      resolveEntry(lexicon, item),
+    [word, ...listBases(lexicon, word)].map(wordOrBase =>
+      resolveMainHeadword(lexicon, wordOrBase),
     ),
   );

@@ -1,4 +1,4 @@
-import type {SourceSense} from '../types';
+import type {Inflection, SourceSense} from '../types';
 
 export const sumTagCounts = (senses: SourceSense[]): number =>
   senses.reduce((sum, {tagCount}) => sum + tagCount, 0);
@@ -9,8 +9,14 @@ export const isSupplementSense = (sense: SourceSense): boolean =>
 export const isLiterarySense = (sense: SourceSense): boolean =>
   sense.source === 'literary';
 
+/** `headword` is lowercase, so `spelling` differs only when the source capitalizes it. */
 export const isProperName = (sense: SourceSense): boolean =>
   sense.spelling !== sense.headword;
+
+export const matchesInflectionPos = (
+  sense: SourceSense,
+  {pos}: Inflection,
+): boolean => pos === undefined || pos === sense.pos;
 
 export const isOffensiveSense = (sense: SourceSense): boolean =>
   sense.usageLabel === 'offensive';

@@ -21,12 +21,17 @@ export interface Synset {
 const FIELDS_PER_WORD = 2;
 const FIELDS_PER_POINTER = 4;
 
+/** An opening quote after ";", ":" or "e.g.". Any other quote is part of the definition. */
+const FIRST_EXAMPLE_START = /(?:[;:]|,? e\.g\.,?) *"/;
+/** Attributive, predicative or immediately postnominal: "galore(ip)". */
+const ADJECTIVE_POSITION_MARKER = /\((?:a|p|ip)\)$/;
+
 /** Satellite adjectives ("s") share a data file, and so their offsets, with head adjectives. */
 export const createSynsetId = (typeCode: string, offset: string): string =>
   (typeCode === 's' ? 'a' : typeCode) + offset;
 
 const parseGloss = (gloss: string) => {
-  const examplesIndex = gloss.search(/(?:[;:]|,? e\.g\.,?) *"/);
+  const examplesIndex = gloss.search(FIRST_EXAMPLE_START);
   const definitionEnd = examplesIndex === -1 ? gloss.length : examplesIndex;
   const quotations = gloss.slice(definitionEnd).matchAll(/"([^"]+)"/g);
   return {
@@ -46,7 +51,7 @@ export const parseSynset = (line: string): Synset => {
     header.split(' ');
   const words = Array.from({length: parseInt(wordCount, 16)}, () => {
     const [word] = fields.splice(0, FIELDS_PER_WORD);
-    return word.replace(/\((?:a|p|ip)\)$/, '').replaceAll('_', ' ');
+    return word.replace(ADJECTIVE_POSITION_MARKER, '').replaceAll('_', ' ');
   });
   const pointers = Array.from({length: Number(fields.shift())}, () => {
     const [symbol, targetOffset, targetTypeCode, wordNumbers] = fields.splice(

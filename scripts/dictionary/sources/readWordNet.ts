@@ -7,6 +7,7 @@ import {createSynsetId, parseSynset, type Synset} from './parseSynset';
 
 type SynsetsById = Map<string, Synset>;
 
+// Pointer symbols, from the wninput(5) manual page.
 const ANTONYM = '!';
 const SIMILAR_TO = '&';
 const ALSO_SEE = '^';

@@ -1,30 +1,39 @@
-import type {DictEntry} from '../../../dictionary/types';
+import type {DictEntry, Sense} from '../../../dictionary/types';
 import {convertToIpa} from '../rules/convertToIpa';
 import {expandCircularDefinition} from '../rules/expandCircularDefinition';
 import {filterExamples} from '../rules/filterExamples';
-import {orderReadings} from '../rules/orderReadings';
+import {orderPronunciations} from '../rules/orderPronunciations';
 import {listAntonyms, listSynonyms} from '../rules/relatedWords';
-import {selectReadings} from '../rules/selectReadings';
+import {selectPronunciations} from '../rules/selectPronunciations';
 import {isSupplementSense} from '../rules/senseQueries';
-import {readCmuReadings} from '../sources/readCmuReadings';
-import type {Lexicon} from '../types';
+import type {Lexicon, SourceSense} from '../types';
+
+const createEntrySense = (lexicon: Lexicon, sense: SourceSense): Sense => ({
+  pos: sense.pos,
+  wordClass: sense.wordClass,
+  usageLabel: sense.usageLabel,
+  definition: expandCircularDefinition(lexicon, sense),
+  examples: isSupplementSense(sense)
+    ? sense.examples
+    : filterExamples(sense.examples, sense.headword, lexicon.inflectionsByForm),
+});
 
 /** Includes the entries of folded forms, which a lookup returns as `formSenses`. */
-export const createEntries = (lexicon: Lexicon): DictEntry[] =>
-  [...lexicon.sensesByHeadword].map(([headword, senses]) => ({
+export const createEntries = (
+  lexicon: Lexicon,
+  pronunciationsByWord: Map<string, string[]>,
+): DictEntry[] => {
+  const getPronunciations = (word: string) =>
+    pronunciationsByWord.get(word) ?? [];
+  return [...lexicon.sensesByHeadword].map(([headword, senses]) => ({
     headword,
-    pronunciations: orderReadings(
-      selectReadings(readCmuReadings(headword)),
+    pronunciations: orderPronunciations(
+      selectPronunciations(getPronunciations(headword)),
       senses,
-      readCmuReadings,
+      getPronunciations,
     ).map(convertToIpa),
-    senses: senses.map(sense => ({
-      ...sense,
-      definition: expandCircularDefinition(lexicon, sense),
-      examples: isSupplementSense(sense)
-        ? sense.examples
-        : filterExamples(sense.examples, headword, lexicon.inflectionsByForm),
-    })),
+    senses: senses.map(sense => createEntrySense(lexicon, sense)),
     synonyms: listSynonyms(lexicon, headword),
     antonyms: listAntonyms(lexicon, headword),
   }));
+};

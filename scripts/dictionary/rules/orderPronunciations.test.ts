@@ -1,8 +1,11 @@
 import {createSense} from '../testFixtures';
-import {orderReadings} from './orderReadings';
+import {orderPronunciations} from './orderPronunciations';
 
-const READINGS_BY_FORM = {leading: ['L IY1 D IH0 NG'], winds: ['W IH1 N D Z']};
-const getReadings = form => READINGS_BY_FORM[form] ?? [];
+const PRONUNCIATIONS_BY_FORM = {
+  leading: ['L IY1 D IH0 NG'],
+  winds: ['W IH1 N D Z'],
+};
+const getPronunciations = form => PRONUNCIATIONS_BY_FORM[form] ?? [];
 
 it.each([
   ['lead', ['verb', 'noun'], ['L EH1 D', 'L IY1 D'], 'L IY1 D'],
@@ -15,11 +18,11 @@ it.each([
   ],
   ['adult', ['noun'], ['AH0 D AH1 L T', 'AE1 D AH0 L T'], 'AH0 D AH1 L T'],
 ])(
-  'selects the first reading of %s as %j',
-  (word, partsOfSpeech, readings, expectedReading) => {
+  'selects the first pronunciation of %s as %j',
+  (word, partsOfSpeech, pronunciations, expectedPronunciation) => {
     const senses = partsOfSpeech.map(pos => createSense(word, {pos}));
-    expect(orderReadings(readings, senses, getReadings)[0]).toBe(
-      expectedReading,
-    );
+    expect(
+      orderPronunciations(pronunciations, senses, getPronunciations)[0],
+    ).toBe(expectedPronunciation);
   },
 );

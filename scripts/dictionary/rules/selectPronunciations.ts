@@ -1,5 +1,7 @@
 import {isVowel} from './convertToIpa';
 
+const PRIMARY_STRESS = '1';
+
 /** Many speakers say caught as cot, marry as merry, and either vowel in hero. */
 const applyVowelMergers = (arpabet: string): string =>
   arpabet
@@ -13,7 +15,7 @@ export const findStressIndex = (arpabet: string): number =>
     arpabet
       .split(' ')
       .filter(isVowel)
-      .findIndex(vowel => vowel.endsWith('1')),
+      .findIndex(vowel => vowel.endsWith(PRIMARY_STRESS)),
     0,
   );
 
@@ -29,13 +31,16 @@ const getDistinctiveFeatures = (arpabet: string): string => {
   });
 };
 
-/** Returns the first of a word's ARPAbet `readings`, and one more if it clearly differs. */
-export const selectReadings = (readings: string[]): string[] => {
-  const [firstReading, ...otherReadings] = readings;
-  const secondReading = otherReadings.find(
-    reading =>
-      reading.includes('1') &&
-      getDistinctiveFeatures(reading) !== getDistinctiveFeatures(firstReading),
+/** Returns the first of a word's ARPAbet `pronunciations`, and one more if it clearly differs. */
+export const selectPronunciations = (pronunciations: string[]): string[] => {
+  const [firstPronunciation, ...otherPronunciations] = pronunciations;
+  const secondPronunciation = otherPronunciations.find(
+    pronunciation =>
+      pronunciation.includes(PRIMARY_STRESS) &&
+      getDistinctiveFeatures(pronunciation) !==
+        getDistinctiveFeatures(firstPronunciation),
   );
-  return [firstReading, secondReading].filter(reading => reading !== undefined);
+  return [firstPronunciation, secondPronunciation].filter(
+    pronunciation => pronunciation !== undefined,
+  );
 };
