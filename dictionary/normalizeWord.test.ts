@@ -10,6 +10,7 @@ describe('normalizeWord', () => {
     ['unifies hyphens', 'one\u2011half', 'one-half'],
     ['removes soft hyphens', 'lan\u00adguid', 'languid'],
     ['expands typographic ligatures', 'triﬂe', 'trifle'],
+    ['replaces the long s', 'ſhall', 'shall'],
     ['expands æ', 'Cæsar', 'caesar'],
     ['expands œ', 'MANŒUVRE', 'manoeuvre'],
   ])('%s', (_rule, text, expectedWord) => {
@@ -21,6 +22,11 @@ describe('removeAccents', () => {
   it.each([
     ['crème brûlée', 'creme brulee'],
     ['jalapen\u0303o', 'jalapeno'],
+    ['smørrebrød', 'smorrebrod'],
+    ['kiełbasa', 'kielbasa'],
+    ['rakı', 'raki'],
+    ['weißwurst', 'weisswurst'],
+    ['đậu', 'dau'],
     ['fox', 'fox'],
   ])('turns %s into %s', (text, expectedText) => {
     expect(removeAccents(text)).toBe(expectedText);

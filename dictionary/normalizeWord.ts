@@ -1,23 +1,44 @@
-const UNNORMALIZED_CHARACTER = /[^a-z]/;
+import {
+  APOSTROPHES,
+  COMBINING_MARKS,
+  HYPHENS,
+  INVISIBLE_CHARACTERS,
+  TYPOGRAPHIC_LETTERS,
+} from './characterSets';
+
+const NON_LETTER = /[^a-z]/;
 const NON_ASCII_CHARACTER = /[^ -~]/;
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u2060\ufeff]/g;
-const APOSTROPHES = /[\u2018\u2019\u201b\u02bc\u2032\u00b4`]/g;
-const HYPHENS = /[\u2010\u2011\u2043\u2212\ufe63\uff0d]/g;
-const TYPOGRAPHIC_LIGATURES = /[\ufb00-\ufb06]/g;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const INVISIBLE_CHARACTER = new RegExp(`[${INVISIBLE_CHARACTERS}]`, 'g');
+const APOSTROPHE = new RegExp(`[${APOSTROPHES}]`, 'g');
+const HYPHEN = new RegExp(`[${HYPHENS}]`, 'g');
+const TYPOGRAPHIC_LETTER = new RegExp(`[${TYPOGRAPHIC_LETTERS}]`, 'g');
+const COMBINING_MARK = new RegExp(`[${COMBINING_MARKS}]`, 'g');
+
+/** Unicode does not decompose these into an ASCII letter and a mark. */
+const ASCII_BY_LETTER: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ß: 'ss',
+};
+const UNDECOMPOSABLE_LETTER = new RegExp(
+  `[${Object.keys(ASCII_BY_LETTER).join('')}]`,
+  'g',
+);
 
 /** Gives one spelling to every way of printing or typing a word or phrase. Keeps accents. */
 export const normalizeWord = (text: string): string => {
   const lowercaseText = text.toLowerCase();
   // Most words are plain letters, and each replacement is slow on Hermes.
-  if (!UNNORMALIZED_CHARACTER.test(lowercaseText)) {
+  if (!NON_LETTER.test(lowercaseText)) {
     return lowercaseText;
   }
   return lowercaseText
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(APOSTROPHES, "'")
-    .replace(HYPHENS, '-')
-    .replace(TYPOGRAPHIC_LIGATURES, ligature => ligature.normalize('NFKC'))
+    .replace(INVISIBLE_CHARACTER, '')
+    .replace(APOSTROPHE, "'")
+    .replace(HYPHEN, '-')
+    .replace(TYPOGRAPHIC_LETTER, letter => letter.normalize('NFKC'))
     .replace(/æ/g, 'ae')
     .replace(/œ/g, 'oe')
     .replace(/\s+/g, ' ')
@@ -25,7 +46,11 @@ export const normalizeWord = (text: string): string => {
     .normalize('NFC');
 };
 
+/** `text` must be lowercase. */
 export const removeAccents = (text: string): string =>
   NON_ASCII_CHARACTER.test(text)
-    ? text.normalize('NFD').replace(COMBINING_MARKS, '')
+    ? text
+        .normalize('NFD')
+        .replace(COMBINING_MARK, '')
+        .replace(UNDECOMPOSABLE_LETTER, letter => ASCII_BY_LETTER[letter])
     : text;

@@ -36,6 +36,12 @@ describe('extractWords', () => {
       ['well-known'],
     ],
     ['removes a soft hyphen', 'lan\u00adguid', ['languid']],
+    ['removes a zero-width non-joiner', 'shelf\u200cful', ['shelfful']],
+    [
+      'removes invisible characters beside a hyphen',
+      'well\u00ad-known well-\u200bknown',
+      ['well-known'],
+    ],
     ['expands a ligature', 'tri\ufb02e', ['trifle']],
     [
       'keeps accents, composed or not',
@@ -119,11 +125,15 @@ describe('extractWords', () => {
         {seed: 1, numRuns: 500},
       );
 
-    it('returns unique lowercase words', () => {
+    it('returns unique words', () => {
       assertForAnyText(words => {
-        expect(words).toEqual([
-          ...new Set(words.map(word => word.toLowerCase())),
-        ]);
+        expect(words).toEqual([...new Set(words)]);
+      });
+    });
+
+    it('returns lowercase words', () => {
+      assertForAnyText(words => {
+        expect(words).toEqual(words.map(word => word.toLowerCase()));
       });
     });
 

@@ -1,9 +1,13 @@
+import {HYPHENS} from '../dictionary/characterSets';
 import type {Dictionary} from '../dictionary/types';
-import {HYPHENS, removePossessive, tokenizeText} from './tokenizeText';
+import {removePossessive, tokenizeText} from './tokenizeText';
 
 const SOFT_HYPHEN = '\u00ad';
-const HYPHEN = new RegExp(`[${HYPHENS}]`);
+const HYPHEN = new RegExp(`[${HYPHENS}${SOFT_HYPHEN}]`);
 const UNSPACED_DASH_AT_END = /\S(?:[–—]|--)$/;
+
+export const endsWithHyphen = (line: string): boolean =>
+  HYPHEN.test(line.slice(-1));
 
 /** Returns null when the halves around the hyphen that ends `line` are two words. */
 const resolveHyphen = (
@@ -41,14 +45,13 @@ export const resolveLineEnd = (
   separator: string,
   dictionary: Dictionary,
 ): string => {
-  const lastCharacter = line.slice(-1);
-  if (lastCharacter === SOFT_HYPHEN) {
+  if (line.endsWith(SOFT_HYPHEN)) {
     return line.slice(0, -1);
   }
   if (separator === ' ' && UNSPACED_DASH_AT_END.test(line)) {
     return line;
   }
-  const joinedLine = HYPHEN.test(lastCharacter)
+  const joinedLine = endsWithHyphen(line)
     ? resolveHyphen(line, nextLine, dictionary)
     : null;
   return joinedLine ?? line + separator;

@@ -1,3 +1,10 @@
+import {
+  APOSTROPHES,
+  COMBINING_MARKS,
+  HYPHENS,
+  INVISIBLE_CHARACTERS,
+  TYPOGRAPHIC_LETTERS,
+} from '../dictionary/characterSets';
 import {normalizeWord} from '../dictionary/normalizeWord';
 import type {TextSpan} from './types';
 
@@ -11,15 +18,11 @@ const MAX_LETTER_COUNT = 30;
 
 // Latin with its accents and ligatures, Greek and Cyrillic. Babel expands \p{L} to
 // hundreds of ranges, which Hermes tests one by one.
-const LETTERS = 'a-zA-ZÀ-ÖØ-öø-ɏΆΈ-ϵЀ-ҁḀ-ỿ\\ufb00-\\ufb06';
-const COMBINING_MARKS = '\\u0300-\\u036f';
-const APOSTROPHES = "'`\\u00b4\\u02bc\\u2018\\u2019\\u201b\\u2032";
-const INVISIBLE_CHARACTERS = '\\u00ad\\u200b\\u2060\\ufeff';
-export const HYPHENS = '\\-\\u2010\\u2011\\u2043\\u2212\\ufe63\\uff0d';
+const LETTERS = `a-zA-ZÀ-ÖØ-öø-ɏΆΈ-ϵЀ-ҁḀ-ỿ${TYPOGRAPHIC_LETTERS}`;
 
-const SEGMENT = `[${LETTERS}0-9][${LETTERS}0-9${COMBINING_MARKS}]*`;
-const CONNECTOR = `[${APOSTROPHES}${HYPHENS}${INVISIBLE_CHARACTERS}]`;
-const TOKEN = new RegExp(`${SEGMENT}(?:${CONNECTOR}${SEGMENT})*`, 'g');
+const WORD_PART = `[${LETTERS}0-9][${LETTERS}0-9${COMBINING_MARKS}${INVISIBLE_CHARACTERS}]*`;
+const CONNECTOR = `[${APOSTROPHES}${HYPHENS}][${INVISIBLE_CHARACTERS}]*`;
+const TOKEN = new RegExp(`${WORD_PART}(?:${CONNECTOR}${WORD_PART})*`, 'g');
 const NON_LETTERS = new RegExp(`[^${LETTERS}]`, 'g');
 
 /** Splits on whitespace and punctuation, keeping inner apostrophes and hyphens. */
