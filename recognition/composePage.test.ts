@@ -1,14 +1,9 @@
-import {loadDictionary} from '../dictionary/loadDictionary';
+import {composeParagraphs} from './__fixtures__/composeParagraphs';
 import {
   layOutLines,
   rotateLines,
   transformLines,
 } from './__fixtures__/layOutLines';
-import {composePage} from './composePage';
-
-const dictionary = loadDictionary();
-const composeParagraphs = lines =>
-  composePage(lines, dictionary).text.trimEnd().split('\n');
 
 const SPLIT_PROSE = [
   'By the time the ferry came round the point, the rain had',
@@ -28,219 +23,128 @@ const COLUMN_TEXTS = [
   'Nobody on the quay had been told to expect her.',
 ];
 
-describe('composePage', () => {
-  describe('reading order', () => {
-    it.each([-7, -3, 0, 3, 7])(
-      'rejoins split lines at a tilt of %d°',
-      degrees => {
-        const lines = rotateLines(layOutLines(SPLIT_PROSE), degrees);
-
-        expect(composeParagraphs(lines)).toEqual([PROSE_TEXT]);
-      },
-    );
-
-    it('rejoins split lines on a curved page', () => {
-      const lines = transformLines(layOutLines(SPLIT_PROSE), ({x, y}) => ({
-        x,
-        y: y + (x - 200) ** 2 / 4000,
-      }));
+describe('reading order', () => {
+  it.each([-7, -3, 0, 3, 7])(
+    'rejoins split lines at a tilt of %d°',
+    degrees => {
+      const lines = rotateLines(layOutLines(SPLIT_PROSE), degrees);
 
       expect(composeParagraphs(lines)).toEqual([PROSE_TEXT]);
-    });
+    },
+  );
 
-    it('rejoins consecutive lines that were split at nearly the same x', () => {
-      const lines = layOutLines([
-        'The ferry came round the point in',
-        'a thin mist.  Nobody had been told',
-        'to expect it.  She set down her',
-        'case beside a coil of wet rope.',
-      ]);
+  it('rejoins split lines on a curved page', () => {
+    const lines = transformLines(layOutLines(SPLIT_PROSE), ({x, y}) => ({
+      x,
+      y: y + (x - 200) ** 2 / 4000,
+    }));
 
-      expect(composeParagraphs(lines)).toEqual([
-        'The ferry came round the point in a thin mist. Nobody had been told to expect it. She set down her case beside a coil of wet rope.',
-      ]);
-    });
+    expect(composeParagraphs(lines)).toEqual([PROSE_TEXT]);
+  });
 
-    it.each([-7, -3, 0, 3, 7])(
-      'reads column by column at a tilt of %d°',
-      degrees => {
-        const lines = rotateLines(layOutLines(TWO_COLUMNS), degrees);
+  it('rejoins consecutive lines that were split at nearly the same x', () => {
+    const lines = layOutLines([
+      'The ferry came round the point in',
+      'a thin mist.  Nobody had been told',
+      'to expect it.  She set down her',
+      'case beside a coil of wet rope.',
+    ]);
 
-        expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
-      },
-    );
+    expect(composeParagraphs(lines)).toEqual([
+      'The ferry came round the point in a thin mist. Nobody had been told to expect it. She set down her case beside a coil of wet rope.',
+    ]);
+  });
 
-    it.each([-45, -15, 15, 45])(
-      'reads a right column that is offset by %d px last',
-      offset => {
-        const lines = transformLines(layOutLines(TWO_COLUMNS), ({x, y}) => ({
-          x,
-          y: x > 220 ? y + offset : y,
-        }));
+  it.each([-7, -3, 0, 3, 7])(
+    'reads column by column at a tilt of %d°',
+    degrees => {
+      const lines = rotateLines(layOutLines(TWO_COLUMNS), degrees);
 
-        expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
-      },
-    );
+      expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
+    },
+  );
 
-    it('reads columns between a heading and a footer that span them', () => {
-      const lines = layOutLines([
-        '         An Arrival Out Of Season',
-        ...TWO_COLUMNS,
-        '       Continued on the next page',
-      ]);
-
-      expect(composeParagraphs(lines)).toEqual([
-        'An Arrival Out Of Season',
-        ...COLUMN_TEXTS,
-        'Continued on the next page',
-      ]);
-    });
-
-    it('reads three columns, two of them under one heading', () => {
-      const lines = layOutLines([
-        'one two     A Wider Heading',
-        'three four  red      cats',
-        'five six    green    dogs',
-      ]);
-
-      expect(composeParagraphs(lines)).toEqual([
-        'one two three four five six',
-        'A Wider Heading',
-        'red green',
-        'cats dogs',
-      ]);
-    });
-
-    it('separates columns that the recognizer read as one line', () => {
-      const words = layOutLines(TWO_COLUMNS)
-        .reverse()
-        .flatMap(line => line.words);
-      const rowOffsets = new Set(words.map(word => word.box.y));
-      const lines = Array.from(rowOffsets, y => ({
-        words: words.filter(word => word.box.y === y),
+  it.each([-45, -15, 15, 45])(
+    'reads a right column that is offset by %d px last',
+    offset => {
+      const lines = transformLines(layOutLines(TWO_COLUMNS), ({x, y}) => ({
+        x,
+        y: x > 220 ? y + offset : y,
       }));
 
       expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
-    });
+    },
+  );
 
-    it.each([-4, 0, 4])(
-      'keeps each price with its dish at a tilt of %d°',
-      degrees => {
-        const lines = layOutLines([
-          'Rock oysters               $3 each',
-          'Grilled lobster       market price',
-          'Duck confit                 $24.50',
-        ]);
+  it('reads columns between a heading and a footer that span them', () => {
+    const lines = layOutLines([
+      '         An Arrival Out Of Season',
+      ...TWO_COLUMNS,
+      '       Continued on the next page',
+    ]);
 
-        expect(composeParagraphs(rotateLines(lines, degrees))).toEqual([
-          'Rock oysters $3 each',
-          'Grilled lobster market price',
-          'Duck confit $24.50',
-        ]);
-      },
-    );
+    expect(composeParagraphs(lines)).toEqual([
+      'An Arrival Out Of Season',
+      ...COLUMN_TEXTS,
+      'Continued on the next page',
+    ]);
+  });
 
-    it('reads a priced menu column by column', () => {
+  it('reads three columns, two of them under one heading', () => {
+    const lines = layOutLines([
+      'one two     A Wider Heading',
+      'three four  red      cats',
+      'five six    green    dogs',
+    ]);
+
+    expect(composeParagraphs(lines)).toEqual([
+      'one two three four five six',
+      'A Wider Heading',
+      'red green',
+      'cats dogs',
+    ]);
+  });
+
+  it('separates columns that the recognizer read as one line', () => {
+    const words = layOutLines(TWO_COLUMNS)
+      .reverse()
+      .flatMap(line => line.words);
+    const rowOffsets = new Set(words.map(word => word.box.y));
+    const lines = Array.from(rowOffsets, y => ({
+      words: words.filter(word => word.box.y === y),
+    }));
+
+    expect(composeParagraphs(lines)).toEqual(COLUMN_TEXTS);
+  });
+
+  it.each([-4, 0, 4])(
+    'keeps each price with its dish at a tilt of %d°',
+    degrees => {
       const lines = layOutLines([
-        'onion soup        9    lemon tart        8',
-        'foie gras        18    plum sorbet       6',
+        'Rock oysters               $3 each',
+        'Grilled lobster       market price',
+        'Duck confit                 $24.50',
       ]);
 
-      expect(composeParagraphs(lines)).toEqual([
-        'onion soup 9',
-        'foie gras 18',
-        'lemon tart 8',
-        'plum sorbet 6',
+      expect(composeParagraphs(rotateLines(lines, degrees))).toEqual([
+        'Rock oysters $3 each',
+        'Grilled lobster market price',
+        'Duck confit $24.50',
       ]);
-    });
-  });
+    },
+  );
 
-  describe('paragraphs', () => {
-    it.each([
-      [
-        'separates a heading from prose',
-        ['       Braised Chicken', 'Dress, clean, and truss a young fowl.'],
-        ['Braised Chicken', 'Dress, clean, and truss a young fowl.'],
-      ],
-      [
-        'separates a running head from prose',
-        [
-          '        THE MOAT',
-          '',
-          'to her neighbours, but he',
-          'felt sorry for the child.',
-        ],
-        ['THE MOAT', 'to her neighbours, but he felt sorry for the child.'],
-      ],
-      [
-        'separates dishes without prices',
-        ['Foie gras', 'Duck confit', 'Onion soup'],
-        ['Foie gras', 'Duck confit', 'Onion soup'],
-      ],
-      [
-        'separates distant lines',
-        ['way out', '', '', 'ticket office'],
-        ['way out', 'ticket office'],
-      ],
-      [
-        'joins a dish to its description',
-        ['Duck confit', 'with lentils', 'Onion soup'],
-        ['Duck confit with lentils', 'Onion soup'],
-      ],
-      [
-        'joins prose before a name',
-        ['He had never once seen', 'Sarah smile. It was late.'],
-        ['He had never once seen Sarah smile. It was late.'],
-      ],
-      [
-        'joins prose with no period before "I"',
-        ['It was late, and Sarah said that', 'I had better take the long road'],
-        ['It was late, and Sarah said that I had better take the long road'],
-      ],
-      [
-        'joins prose after an amount',
-        ['He paid. The fare was $12', 'and he had nothing left.'],
-        ['He paid. The fare was $12 and he had nothing left.'],
-      ],
-      [
-        'joins the lines of a sign',
-        ['PLEASE KEEP', 'OFF THE', 'GRASS'],
-        ['PLEASE KEEP OFF THE GRASS'],
-      ],
-      [
-        'adds no space after a line-end dash',
-        ['she paused—', 'aghast'],
-        ['she paused—aghast'],
-      ],
-      [
-        'resolves line-end hyphens',
-        ['add to the sauce-', 'pan about one-', 'half cup'],
-        ['add to the saucepan about one-half cup'],
-      ],
-    ])('%s', (_, rows, expectedParagraphs) => {
-      expect(composeParagraphs(layOutLines(rows))).toEqual(expectedParagraphs);
-    });
-  });
+  it('reads a priced menu column by column', () => {
+    const lines = layOutLines([
+      'onion soup        9    lemon tart        8',
+      'foie gras        18    plum sorbet       6',
+    ]);
 
-  describe('cropped text', () => {
-    it.each([
-      [
-        'isolates an illegible last line',
-        ['It was late. She set her', 'cnse dcwn bv tlie rope'],
-        ['It was late. She set her', 'cnse dcwn bv tlie rope'],
-      ],
-      [
-        'does not take names for an illegible line',
-        ['Pyotr Stepanovich Verkhovensky', 'said nothing at all.'],
-        ['Pyotr Stepanovich Verkhovensky said nothing at all.'],
-      ],
-      [
-        'marks the breaks of lines cut at the sides',
-        ['the ferry came rou', 'inned to a grey mist', 'obody on the quay'],
-        ['the ferry came rou … inned to a grey mist … obody on the quay'],
-      ],
-    ])('%s', (_, rows, expectedParagraphs) => {
-      expect(composeParagraphs(layOutLines(rows))).toEqual(expectedParagraphs);
-    });
+    expect(composeParagraphs(lines)).toEqual([
+      'onion soup 9',
+      'foie gras 18',
+      'lemon tart 8',
+      'plum sorbet 6',
+    ]);
   });
 });

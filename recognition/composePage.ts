@@ -1,6 +1,10 @@
 import type {Dictionary} from '../dictionary/types';
 import {splitBetween} from './arrays';
-import {findIllegibleLines, hasCroppedSides} from './croppedText';
+import {
+  CROPPED_TEXT_MARKER,
+  findIllegibleLines,
+  hasCroppedSides,
+} from './croppedText';
 import {groupRows} from './groupRows';
 import {measureSegments, mergeSegments, type Segment} from './measureSegments';
 import {resolveLineEnd} from './resolveLineEnd';
@@ -15,16 +19,15 @@ export interface PageLine extends TextSpan {
 }
 
 interface Page {
-  /**
-   * In reading order, with line-end hyphens resolved. "\n" ends each paragraph, and " … "
-   * stands for text that the sides of the guide cut out.
-   */
+  /** In reading order, with line-end hyphens resolved. "\n" ends each paragraph. */
   text: string;
   lines: PageLine[];
 }
 
 const assignSeparators = (paragraph: Segment[], dictionary: Dictionary) => {
-  const innerSeparator = hasCroppedSides(paragraph, dictionary) ? ' … ' : ' ';
+  const innerSeparator = hasCroppedSides(paragraph, dictionary)
+    ? CROPPED_TEXT_MARKER
+    : ' ';
   return paragraph.map((line, index) => ({
     line,
     separator: index === paragraph.length - 1 ? '\n' : innerSeparator,

@@ -1,7 +1,11 @@
 import type {Dictionary} from '../dictionary/types';
 import type {Segment} from './measureSegments';
+import {endsWithHyphen} from './resolveLineEnd';
 import {isProseColumn} from './splitParagraphs';
 import {tokenizeText} from './tokenizeText';
+
+/** Stands for the text that the sides of the guide cut out between two lines. */
+export const CROPPED_TEXT_MARKER = ' … ';
 
 const MIN_LINE_FRAGMENT_COUNT = 3;
 const MIN_LINE_FRAGMENT_RATIO = 1 / 3;
@@ -9,6 +13,7 @@ const MIN_CROPPED_BREAK_COUNT = 2;
 const MIN_CROPPED_BREAK_RATIO = 0.4;
 
 const LOWERCASE_WORD = /^[a-z]+(?=[.,;:!?]?$)/;
+/** A capitalized word of five or more letters, or anything with a digit. */
 const NAME_OR_NUMBER = /^[A-Z][a-z]{4}|\d/;
 // The dictionary cannot judge these: it lists most letter pairs as symbols or abbreviations.
 const SHORT_WORDS = new Set([
@@ -54,7 +59,7 @@ export const hasCroppedSides = (
   const croppedBreaks = paragraph.slice(1).filter((nextLine, index) => {
     const {text, words} = paragraph[index];
     return (
-      !text.endsWith('-') &&
+      !endsWithHyphen(text) &&
       [words[words.length - 1], nextLine.words[0]].some(word => {
         const match = LOWERCASE_WORD.exec(word.text);
         return match !== null && isFragment(match[0], dictionary);

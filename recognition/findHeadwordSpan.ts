@@ -33,7 +33,7 @@ export const findHeadwordSpan = (
   };
 
   const candidates = splitClauses(text).flatMap(clause =>
-    clause.flatMap((_, start) => listPhraseCandidates(clause, start)),
+    clause.flatMap((_, startIndex) => listPhraseCandidates(clause, startIndex)),
   );
   const tokens = (candidates.find(isForm) ?? candidates.find(isVariant))
     ?.tokens;

@@ -9,8 +9,8 @@ import {
 } from './phraseCandidates';
 import type {Sentence} from './types';
 
-// Dictionary phrases whose words nearly always meet by chance.
-const CHANCE_PHRASES = [
+/** Dictionary phrases whose words, when adjacent in a text, seldom have the listed meaning. */
+const COINCIDENTAL_PHRASES = [
   // "the street", "and how", "be on"
   /^(?:the|and|be|have|do) \S+$/,
   // "in this", "quite a"
@@ -22,7 +22,7 @@ const CHANCE_PHRASES = [
 const CLAUSE_FINAL_PHRASE = /^(?:(?:come|go|get) to|\S+ it)$/;
 const ENDS_WITH_IN = /^\S+ in$/;
 
-const isFalseMatch = (
+const isFalsePositive = (
   headword: string,
   {previousWord, nextWord}: PhraseCandidate,
   dictionary: Dictionary,
@@ -31,7 +31,7 @@ const isFalseMatch = (
   const startsWithNoun =
     DETERMINER.test(previousWord) && previousWord !== 'her';
   return (
-    CHANCE_PHRASES.some(pattern => pattern.test(headword)) ||
+    COINCIDENTAL_PHRASES.some(pattern => pattern.test(headword)) ||
     (CLAUSE_FINAL_PHRASE.test(headword) && nextWord !== '') ||
     // "sat in the dark"
     (ENDS_WITH_IN.test(headword) && DETERMINER.test(nextWord)) ||
@@ -47,11 +47,13 @@ const listCandidatesWithWord = ({
 }: Sentence): PhraseCandidate[] =>
   splitClauses(text).flatMap(clause => {
     const wordIndex = clause.findIndex(token => token.start === wordSpan.start);
-    const canReachWord = (start: number) =>
-      start <= wordIndex && wordIndex < start + MAX_PHRASE_WORD_COUNT;
+    const isWordInRange = (startIndex: number) =>
+      startIndex <= wordIndex && wordIndex < startIndex + MAX_PHRASE_WORD_COUNT;
     return clause
-      .flatMap((_, start) =>
-        canReachWord(start) ? listPhraseCandidates(clause, start) : [],
+      .flatMap((_, startIndex) =>
+        isWordInRange(startIndex)
+          ? listPhraseCandidates(clause, startIndex)
+          : [],
       )
       .filter(
         ({tokens}) => tokens.length > 1 && tokens.includes(clause[wordIndex]),
@@ -73,7 +75,7 @@ export const findPhrases = (
   const matches = listCandidatesWithWord(sentence).flatMap(candidate =>
     listSpellings(candidate)
       .flatMap(spelling => dictionary.findHeadwords(spelling))
-      .filter(headword => !isFalseMatch(headword, candidate, dictionary))
+      .filter(headword => !isFalsePositive(headword, candidate, dictionary))
       .map(headword => ({headword, candidate})),
   );
   const longestMatches = matches.filter(

@@ -1,3 +1,4 @@
+import {CROPPED_TEXT_MARKER} from './croppedText';
 import {findSentenceEnds} from './findSentenceEnds';
 import {startsWithLowercase} from './letterCase';
 import {removeTrailingPrice} from './prices';
@@ -7,8 +8,9 @@ import type {Sentence, TextSpan} from './types';
 const MAX_HEADING_WORD_COUNT = 5;
 const MAX_MENU_ITEM_WORD_COUNT = 14;
 const ELLIPSIS_AT_START = /^(?:…|\. ?\.)/;
-const CLOSED_END = /[.…:]["'”’]?$/;
+const CLOSING_PUNCTUATION_AT_END = /[.…:]["'”’]?$/;
 
+/** A number does not count. */
 const countWords = (text: string): number =>
   tokenizeText(text).filter(({word}) => /\D/.test(word)).length;
 
@@ -17,7 +19,7 @@ const isUnpunctuatedProse = (
   paragraph: string,
   precedingText: string,
 ): boolean => {
-  if (paragraph.includes(' … ')) {
+  if (paragraph.includes(CROPPED_TEXT_MARKER)) {
     return true;
   }
   if (removeTrailingPrice(paragraph) !== paragraph) {
@@ -67,7 +69,9 @@ export const findSentence = (
     startsWithLowercase(sentenceText) &&
     !ELLIPSIS_AT_START.test(sentenceText);
   const isEndCut =
-    canBeCut && end === undefined && !CLOSED_END.test(sentenceText);
+    canBeCut &&
+    end === undefined &&
+    !CLOSING_PUNCTUATION_AT_END.test(sentenceText);
   const prefix = isStartCut ? '…' : '';
   const wordOffset = prefix.length + textBefore.length;
   return {

@@ -16,6 +16,7 @@ const NON_FINAL_PERIODS = [
   /^\d+\.$/,
 ];
 const ABBREVIATION_BEFORE_NUMBER = /\b(?:no|vol|ch|fig|pp?|approx|oz|lb)\.$/i;
+/** Enough characters for the longest abbreviation above. */
 const CONTEXT_LENGTH = 10;
 
 const isSentenceEnd = (paragraph: string, offset: number): boolean => {

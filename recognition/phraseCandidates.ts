@@ -23,7 +23,7 @@ const WORD_AFTER_PARTICLE =
 const POSSESSIVE_PRONOUN = /\b(?:my|your|his|her|its|our|their)\b(?= )/;
 const REFLEXIVE_PRONOUN = /\b\w+sel(?:f|ves)\b/;
 
-const isObject = (tokens: Token[]): boolean =>
+const isDirectObject = (tokens: Token[]): boolean =>
   (tokens.length === 1 && OBJECT_PRONOUN.test(tokens[0].word)) ||
   (tokens.length === 2 && DETERMINER.test(tokens[0].word));
 
@@ -42,23 +42,29 @@ export const splitClauses = (text: string): Token[][] =>
   );
 
 /**
- * The runs of 1 to 5 words from `clause[start]`, longest first, and the verb and particle
+ * The runs of 1 to 5 words from `clause[startIndex]`, longest first, and the verb and particle
  * of each run that has an object between them ("called it off").
  */
 export const listPhraseCandidates = (
   clause: Token[],
-  start: number,
+  startIndex: number,
 ): PhraseCandidate[] => {
   const candidates: PhraseCandidate[] = [];
-  const previousWord = clause[start - 1]?.word ?? '';
-  const maxEnd = Math.min(start + MAX_PHRASE_WORD_COUNT, clause.length);
+  const previousWord = clause[startIndex - 1]?.word ?? '';
+  const maxEndIndex = Math.min(
+    startIndex + MAX_PHRASE_WORD_COUNT,
+    clause.length,
+  );
 
-  for (let end = maxEnd; end > start; end--) {
-    const tokens = clause.slice(start, end);
-    const lastToken = clause[end - 1];
-    const nextWord = clause[end]?.word ?? '';
+  for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex--) {
+    const tokens = clause.slice(startIndex, endIndex);
+    const lastToken = clause[endIndex - 1];
+    const nextWord = clause[endIndex]?.word ?? '';
     candidates.push({tokens, previousWord, nextWord});
-    if (isObject(tokens.slice(1, -1)) && isParticle(lastToken.word, nextWord)) {
+    if (
+      isDirectObject(tokens.slice(1, -1)) &&
+      isParticle(lastToken.word, nextWord)
+    ) {
       candidates.push({tokens: [tokens[0], lastToken], previousWord, nextWord});
     }
   }

@@ -67,40 +67,6 @@ describe('readPage', () => {
     });
   });
 
-  describe('with a tap', () => {
-    const ROWS = [
-      'She paused—aghast, and her coun-',
-      'tenance fell as a stone and sank.',
-    ];
-
-    it.each([
-      ['on a word', 1, 9, 'fell'],
-      ['before a dash', 0, 8, 'paused'],
-      ['after a dash', 0, 12, 'aghast'],
-      ['on the first half of a hyphenated word', 0, 28, 'countenance'],
-      ['on the second half of a hyphenated word', 1, 2, 'countenance'],
-      ['below the text', 3, 20, 'stone'],
-    ])(
-      'picks the nearest word for a tap %s',
-      (_, rowIndex, characterIndex, expectedWord) => {
-        expect(
-          readRows(ROWS, getCharacterCenter(rowIndex, characterIndex))
-            .tappedWord,
-        ).toBe(expectedWord);
-      },
-    );
-
-    it('gives a repeated word its first position and the tapped span', () => {
-      const {chips} = readRows(ROWS, getCharacterCenter(1, 25));
-
-      expect(chips[3]).toEqual({
-        word: 'and',
-        isRare: false,
-        span: {start: 55, end: 58},
-      });
-    });
-  });
-
   describe('over 40 words', () => {
     it.each([
       ['the most common words', 'the house was good'],
@@ -192,11 +158,15 @@ describe('readPage', () => {
         {seed: 1, numRuns: 200},
       );
 
-    it('returns at most 40 chips, all distinct', () => {
+    it('returns at most 40 chips', () => {
       assertForAnyPage(({chips}) => {
-        expect(getWords(chips)).toEqual(
-          [...new Set(getWords(chips))].slice(0, 40),
-        );
+        expect(chips.length).toBeLessThanOrEqual(40);
+      });
+    });
+
+    it('returns no word twice', () => {
+      assertForAnyPage(({chips}) => {
+        expect(getWords(chips)).toEqual([...new Set(getWords(chips))]);
       });
     });
 

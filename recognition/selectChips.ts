@@ -11,6 +11,8 @@ interface Occurrence {
 }
 
 const MAX_CHIP_COUNT = 40;
+
+// A shorter word counts as noise.
 const MIN_KNOWN_WORD_LENGTH = 3;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
 

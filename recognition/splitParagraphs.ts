@@ -4,12 +4,14 @@ import {startsWithLowercase} from './letterCase';
 import {hasWideGap, type Segment} from './measureSegments';
 import {isPrice, removeTrailingPrice} from './prices';
 
-/** In text heights. */
+// In text heights. Pitch is the distance between consecutive lines.
 const MAX_LINE_PITCH = 3;
 const MAX_INDENT = 2;
 /** Relative to the column's median pitch. */
 const MAX_PITCH_RATIO = 1.6;
+/** Relative to the text height of the next line. */
 const MIN_HEADING_HEIGHT_RATIO = 1.5;
+/** The share of a column's lines that start with a lowercase letter. */
 const MIN_PROSE_LOWERCASE_RATIO = 0.7;
 
 // A heading or a menu item neither starts nor ends with one of these.
@@ -66,6 +68,7 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
     if (!isProse) {
       return !CONNECTIVE_AT_START.test(nextLine.text);
     }
+    // A line ends its paragraph if the next word would have fitted on it.
     const columnWidth = Math.max(medianWidth, getWidth(nextLine));
     const hasRoomForNextWord =
       columnWidth - getWidth(line) >

@@ -1,0 +1,8 @@
+import {loadDictionary} from '../../dictionary/loadDictionary';
+import {composePage} from '../composePage';
+import type {RecognizedLine} from '../types';
+
+const dictionary = loadDictionary();
+
+export const composeParagraphs = (lines: RecognizedLine[]): string[] =>
+  composePage(lines, dictionary).text.trimEnd().split('\n');
