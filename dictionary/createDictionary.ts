@@ -1,5 +1,8 @@
 import {findWordOrPhrase} from './lookup/findWordOrPhrase';
-import {removeClitic} from './lookup/listPlainSpellings';
+import {
+  removeClitic,
+  removeOuterPunctuation,
+} from './lookup/listPlainSpellings';
 import {lookUpWord, summarizeWord} from './lookup/lookUpWord';
 import {normalizeWord, removeAccents} from './normalizeWord';
 import {searchByPrefix} from './search/searchByPrefix';
@@ -22,7 +25,8 @@ export const createDictionary = (dataSource: DataSource): Dictionary => {
     version: database.version,
     lookUpWord: word => lookUpWord(database, normalizeInput(word)),
     summarizeWord: word => summarizeWord(database, normalizeInput(word)),
-    suggestHeadwords: word => suggestHeadwords(database, createKey(word)),
+    suggestHeadwords: word =>
+      suggestHeadwords(database, removeOuterPunctuation(createKey(word))),
     searchByPrefix: prefix => searchByPrefix(database, createKey(prefix)),
     findHeadwords: word =>
       findWordOrPhrase(database, createKey(word))?.headwords ?? [],

@@ -4,6 +4,9 @@ const NON_LETTER = /[^a-z]/;
 const OUTER_PUNCTUATION = /^["'“«([.…]+|["'”»)\].…,;:!?*]+$/g;
 const CLITIC = /(..)(?:'(?:s|ll|re|ve)|n't)$/;
 
+export const removeOuterPunctuation = (word: string): string =>
+  word.replace(OUTER_PUNCTUATION, '');
+
 /** Removes a possessive or a contraction: "curate's" and "curate'll" give "curate". */
 export const removeClitic = (word: string): string =>
   word.replace(CLITIC, '$1');
@@ -14,7 +17,7 @@ export const listPlainSpellings = (word: string): string[] => {
     return [word];
   }
   const unaccented = removeAccents(word);
-  const unpunctuated = unaccented.replace(OUTER_PUNCTUATION, '');
+  const unpunctuated = removeOuterPunctuation(unaccented);
   return [
     ...new Set([word, unaccented, unpunctuated, removeClitic(unpunctuated)]),
   ];

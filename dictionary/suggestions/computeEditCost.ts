@@ -43,8 +43,13 @@ const getOmissionCost = (candidate: string, index: number): number =>
  * takes more than `MAX_EDIT_COUNT` edits.
  */
 export const computeEditCost = (input: string, candidate: string): number => {
-  // With so few edits, trying each at the first mismatch is cheaper than filling a matrix.
-  const computeFrom = (i: number, j: number, editBudget: number): number => {
+  // Compares `input` from index `i` with `candidate` from index `j`. With so few edits, trying
+  // each at the first mismatch is cheaper than filling a matrix.
+  const computeSuffixCost = (
+    i: number,
+    j: number,
+    editBudget: number,
+  ): number => {
     const lengthDifference = input.length - i - (candidate.length - j);
     if (lengthDifference > editBudget || -lengthDifference > editBudget) {
       return Infinity;
@@ -59,41 +64,42 @@ export const computeEditCost = (input: string, candidate: string): number => {
     if (editBudget === 0 || i > input.length || j > candidate.length) {
       return Infinity;
     }
-    const budget = editBudget - 1;
-    let cost = computeFrom(i + 1, j + 1, budget);
+    const nextBudget = editBudget - 1;
+    // The cost of an edit is looked up only when the rest of the word can still match.
+    let cost = computeSuffixCost(i + 1, j + 1, nextBudget);
     if (cost < Infinity) {
       cost += getSubstitutionCost(input[i], candidate[j]);
     }
-    const afterExtraCharacter = computeFrom(i + 1, j, budget);
+    const afterExtraCharacter = computeSuffixCost(i + 1, j, nextBudget);
     if (afterExtraCharacter < cost) {
       cost = Math.min(
         cost,
         afterExtraCharacter + getExtraCharacterCost(input, i),
       );
     }
-    const afterOmission = computeFrom(i, j + 1, budget);
+    const afterOmission = computeSuffixCost(i, j + 1, nextBudget);
     if (afterOmission < cost) {
       cost = Math.min(cost, afterOmission + getOmissionCost(candidate, j));
     }
     if (input[i] === candidate[j + 1] && input[i + 1] === candidate[j]) {
       cost = Math.min(
         cost,
-        computeFrom(i + 2, j + 2, budget) + TRANSPOSITION_COST,
+        computeSuffixCost(i + 2, j + 2, nextBudget) + TRANSPOSITION_COST,
       );
     }
     if (isWideLetter(input[i])) {
       cost = Math.min(
         cost,
-        computeFrom(i + 1, j + 2, budget) + MERGE_OR_SPLIT_COST,
+        computeSuffixCost(i + 1, j + 2, nextBudget) + MERGE_OR_SPLIT_COST,
       );
     }
     if (isWideLetter(candidate[j])) {
       cost = Math.min(
         cost,
-        computeFrom(i + 2, j + 1, budget) + MERGE_OR_SPLIT_COST,
+        computeSuffixCost(i + 2, j + 1, nextBudget) + MERGE_OR_SPLIT_COST,
       );
     }
     return cost;
   };
-  return computeFrom(0, 0, MAX_EDIT_COUNT);
+  return computeSuffixCost(0, 0, MAX_EDIT_COUNT);
 };

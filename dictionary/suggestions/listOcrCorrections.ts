@@ -11,34 +11,53 @@ const OCR_CONFUSIONS = new Map([
   ['ln', ['m']], ['nl', ['m']], ['tl', ['u', 'fl']], ['ti', ['u']], ['lt', ['h', 'n']],
 ]);
 const MAX_CONFUSION_LENGTH = 3;
-const MAX_CONFUSION_COUNT = 2;
+
+/**
+ * The number of pairs is quadratic in the number of single corrections: a barcode read as 30
+ * letters i has over 10,000, and each costs a lookup. Above this count, pairs are not tried.
+ */
+const MAX_PAIRED_CORRECTION_COUNT = 40;
 
 interface OcrCorrection {
   spelling: string;
   confusionCount: number;
+  /** The index in `spelling` after the last corrected letter. */
+  endIndex: number;
 }
+
+/** Corrects one more confusion, in every possible way, after those already corrected. */
+const extendCorrection = ({
+  spelling,
+  confusionCount,
+  endIndex,
+}: OcrCorrection): OcrCorrection[] => {
+  const corrections: OcrCorrection[] = [];
+  for (let start = endIndex; start < spelling.length; start++) {
+    const maxEnd = Math.min(start + MAX_CONFUSION_LENGTH, spelling.length);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      OCR_CONFUSIONS.get(spelling.slice(start, end))?.forEach(letters => {
+        corrections.push({
+          spelling: spelling.slice(0, start) + letters + spelling.slice(end),
+          confusionCount: confusionCount + 1,
+          endIndex: start + letters.length,
+        });
+      });
+    }
+  }
+  return corrections;
+};
 
 /** Lists each spelling that up to two confusions turn into `word`: "rnodern" gives "modern". */
 export const listOcrCorrections = (word: string): OcrCorrection[] => {
-  const corrections: OcrCorrection[] = [];
-  const correctFrom = (
-    text: string,
-    startIndex: number,
-    confusionCount: number,
-  ) => {
-    for (let index = startIndex; index < text.length; index++) {
-      const maxEnd = Math.min(index + MAX_CONFUSION_LENGTH, text.length);
-      for (let end = index + 1; end <= maxEnd; end++) {
-        OCR_CONFUSIONS.get(text.slice(index, end))?.forEach(printed => {
-          const spelling = text.slice(0, index) + printed + text.slice(end);
-          corrections.push({spelling, confusionCount});
-          if (confusionCount < MAX_CONFUSION_COUNT) {
-            correctFrom(spelling, index + printed.length, confusionCount + 1);
-          }
-        });
-      }
-    }
-  };
-  correctFrom(word, 0, 1);
-  return corrections;
+  const corrections = extendCorrection({
+    spelling: word,
+    confusionCount: 0,
+    endIndex: 0,
+  });
+  return corrections.length > MAX_PAIRED_CORRECTION_COUNT
+    ? corrections
+    : corrections.flatMap(correction => [
+        correction,
+        ...extendCorrection(correction),
+      ]);
 };

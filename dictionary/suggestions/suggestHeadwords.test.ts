@@ -21,6 +21,10 @@ it('returns the three likeliest headwords', () => {
   expect(suggestHeadwords('teh')).toEqual(['the', 'ten', 'tea']);
 });
 
+it('ignores outer punctuation', () => {
+  expect(suggestHeadwords('“recieve,”')[0]).toBe('receive');
+});
+
 it('suggests no offensive word', () => {
   expect(suggestHeadwords('shiit')).not.toContain('shit');
 });

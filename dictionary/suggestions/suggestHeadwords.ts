@@ -5,6 +5,7 @@ import {listOcrCorrections} from './listOcrCorrections';
 
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_WORD_LENGTH = 32;
+/** Two edits change the length of a word by at most 2. */
 const LENGTH_DIFFERENCES = [-2, -1, 0, 1, 2];
 const OCR_CONFUSION_COST = 0.6;
 const COST_PER_FREQUENCY_POINT = 0.008;
@@ -14,7 +15,7 @@ interface Candidate {
   cost: number;
 }
 
-/** A word is seldom wrong at both ends, and this check spares most of the edit cost calls. */
+/** A word is seldom wrong at both ends, and this check avoids most of the edit cost calls. */
 const sharesFirstOrLastLetter = (first: string, second: string): boolean =>
   first[0] === second[0] ||
   first[first.length - 1] === second[second.length - 1];
