@@ -1,6 +1,7 @@
 import type {Database} from '../storage/openDatabase';
 import type {WordRecord} from '../storage/wordRow';
 
+/** Captures the first word, the middle with its separators, and the last word. */
 const PHRASE_PATTERN = /^([^ -]+)([ -](?:.*[ -])?)([^ -]+)$/;
 
 const listBases = (database: Database, word: string): string[] =>

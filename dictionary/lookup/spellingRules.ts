@@ -1,6 +1,9 @@
 import type {PartOfSpeech} from '../types';
 
-/** A replacement, and the parts of speech of which its result must have one. */
+/**
+ * A replacement whose result must be a stored word, with one of `partsOfSpeech` if given. The dots
+ * in a pattern set the minimum length of the stem. The comment beside a rule is a word that needs it.
+ */
 export type SpellingRule = [
   pattern: RegExp,
   replacement: string,
@@ -40,8 +43,8 @@ export const BRITISH_SPELLING_RULES: SpellingRule[] = [
   [/(..[bght])re(s?)$/, '$1er$2'], // micrometre
   [/(..[aeiou])ll(ed|ing|ers?|ous|ously)$/, '$1l$2'], // mislabelled
   [/[ao]e([dmost].)/, 'e$1'], // oestrous
-  [/exion(s?)$/, 'ection$1'], // deflexion
-  [/(..)ence(s?)$/, '$1ense$2'], // expence
+  [/exion(s?)$/, 'ection$1'], // disconnexion
+  [/(..)ence(s?)$/, '$1ense$2'], // recompence
   [/gramme(s?)$/, 'gram$1'], // kilogramme
 ];
 
@@ -49,7 +52,7 @@ export const ARCHAIC_ENDING_RULES: SpellingRule[] = [
   [/(..)ie(?:th|st)$/, '$1y', ['verb', 'adjective']], // carrieth
   [/([^aeiou][aeiou][^aeiou])(?:eth|est|'st)$/, '$1e', ['verb', 'adjective']], // hopeth
   [/(..)(?:eth|est|'st)$/, '$1', ['verb', 'adjective']], // singeth
-  [/(..)(?:eth|est|'st)$/, '$1e', ['verb', 'adjective']], // judgeth
+  [/(..)(?:eth|est|'st)$/, '$1e', ['verb', 'adjective']], // judgest
   [/(..)([^aeiou])\2(?:eth|est)$/, '$1$2', ['verb', 'adjective']], // sinneth
 ];
 

@@ -1,11 +1,11 @@
 import type {DictEntry, PartOfSpeech, Sense, UsageLabel} from '../types';
 import {escapeText, unescapeText} from './escapeText';
-import type {Row} from './sortedTable';
+import {LIST_SEPARATOR, type Row} from './sortedTable';
 
 // A row is: headword, pronunciations, synonyms, antonyms, then one field a sense.
 // A sense field is: class code, label code, then a list of its definition id and examples.
 const FIRST_SENSE_INDEX = 4;
-const LIST_SEPARATOR = '|';
+const SENSE_LIST_OFFSET = 2;
 const CODE_RADIX = 36;
 
 /** Indexed by class code. */
@@ -94,7 +94,7 @@ export const decodeSense = (
   field: string,
   findDefinition: (definitionId: string) => string | null,
 ): Sense | null => {
-  const items = decodeList(field.slice(2));
+  const items = decodeList(field.slice(SENSE_LIST_OFFSET));
   const definition = findDefinition(items[0] ?? '');
   if (definition === null) {
     return null;

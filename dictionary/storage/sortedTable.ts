@@ -10,6 +10,11 @@ interface SortedTable {
 
 const ROW_START = '\n';
 const FIELD_SEPARATOR = '\t';
+/** Separates the items of a list within one field. */
+export const LIST_SEPARATOR = '|';
+
+/** Sorts after every character of a key. */
+const LAST_ASCII_CHARACTER = '\x7f';
 
 /** A shard is the concatenation of its serialized rows, sorted by key. */
 export const serializeRow = (row: Row): string =>
@@ -82,7 +87,7 @@ export const openSortedTable = (
   const findRowsByPrefix = (prefix: string): Row[] => {
     const rows: Row[] = [];
     const firstIndex = findShardIndex(firstKeys, prefix);
-    const lastIndex = findShardIndex(firstKeys, `${prefix}\x7f`);
+    const lastIndex = findShardIndex(firstKeys, prefix + LAST_ASCII_CHARACTER);
     for (let shardIndex = firstIndex; shardIndex <= lastIndex; shardIndex++) {
       const shard = readShard(shardIndex);
       let rowOffset = findRowOffset(shard, prefix);

@@ -14,9 +14,14 @@ export interface SpellingBucket {
 /** In bit order. The most frequent letters come first, since they divide words most evenly. */
 const LETTERS = 'eaisrntolcdupmghbyfvkwzxqj';
 
-/** Words that agree on the first eight letters of `LETTERS` form a group. */
-export const GROUP_COUNT = 256;
+/** Words whose masks agree on this many low bits form a group. */
+const GROUP_BIT_COUNT = 8;
+export const GROUP_COUNT = 1 << GROUP_BIT_COUNT;
 
+/**
+ * Each of two edits makes at most two of these differences: a letter added to the mask, a letter
+ * removed from it, a change of length.
+ */
 const MAX_DIFFERENCE_COUNT = 4;
 
 /** Sets one bit for each of a to z in `word`. Other characters set none. */
@@ -41,10 +46,7 @@ export const isSpellingBucket = (value: unknown): value is SpellingBucket =>
   Array.isArray(value.letterMasks) &&
   Array.isArray(value.groupEnds);
 
-/**
- * Returns a superset of the bucket's words within Damerau distance 2 of `word`. One edit makes at
- * most two of these differences: a letter added to the set, a letter removed, a change of length.
- */
+/** Returns a superset of the bucket's words within Damerau distance 2 of `word`. */
 export const findWordsWithSimilarLetters = (
   {words, letterMasks, groupEnds}: SpellingBucket,
   word: string,
@@ -62,7 +64,7 @@ export const findWordsWithSimilarLetters = (
       maxDifferenceCount - BIT_COUNTS[groupIndex ^ ownGroupIndex];
     if (remainingCount >= 0) {
       for (let index = groupStart; index < groupEnd; index++) {
-        let otherBits = (letterMasks[index] ^ letterMask) >> 8;
+        let otherBits = (letterMasks[index] ^ letterMask) >> GROUP_BIT_COUNT;
         // Clears the lowest set bit once for each difference still allowed.
         for (let count = remainingCount; count > 0; count--) {
           otherBits &= otherBits - 1;

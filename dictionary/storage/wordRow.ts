@@ -1,5 +1,5 @@
 import type {PartOfSpeech, WordFrequency} from '../types';
-import type {Row} from './sortedTable';
+import {LIST_SEPARATOR, type Row} from './sortedTable';
 
 /** A headword or an inflected form, without any senses. */
 export interface WordRecord extends WordFrequency {
@@ -12,7 +12,6 @@ export interface WordRecord extends WordFrequency {
   isHidden: boolean;
 }
 
-const LIST_SEPARATOR = '|';
 const RARE_FLAG = 'r';
 const HIDDEN_FLAG = 'h';
 
@@ -30,6 +29,7 @@ const POS_SUBSETS = PARTS_OF_SPEECH.reduce<PartOfSpeech[][]>(
   [[]],
 );
 
+/** Each subset precedes its supersets, so the first that includes `partsOfSpeech` equals it. */
 const findSubsetIndex = (partsOfSpeech: PartOfSpeech[]): number =>
   POS_SUBSETS.findIndex(subset =>
     partsOfSpeech.every(pos => subset.includes(pos)),

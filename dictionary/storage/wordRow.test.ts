@@ -1,0 +1,34 @@
+import {decodeWordRow, encodeWordRow} from './wordRow';
+
+describe.each([
+  [
+    {
+      word: 'edict',
+      score: 60,
+      partsOfSpeech: ['noun'],
+      isRare: true,
+      isHidden: false,
+      headwords: ['edict'],
+    },
+    ['edict', '60', '1r'],
+  ],
+  [
+    {
+      word: 'leaves',
+      score: 90,
+      partsOfSpeech: ['noun', 'verb'],
+      isRare: false,
+      isHidden: true,
+      headwords: ['leave', 'leaf'],
+    },
+    ['leaves', '90', '3h', 'leave|leaf'],
+  ],
+])('word row %#', (record, row) => {
+  it(`encodes ${record.word}`, () => {
+    expect(encodeWordRow(record)).toEqual(row);
+  });
+
+  it(`decodes ${record.word}`, () => {
+    expect(decodeWordRow(row)).toEqual(record);
+  });
+});
