@@ -1,8 +1,7 @@
-import {applyOpacity, PALETTES} from './colors';
+import {applyOpacity, PALETTES, TAG_BACKGROUND_OPACITY} from './colors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const PARTS_OF_SPEECH = ['noun', 'verb', 'adjective', 'adverb', 'other'];
-const TAG_OPACITY = 0.12;
 
 /** Each row is a text color, then its background layers from back to front. */
 const TEXT_PAIRS = [
@@ -84,7 +83,7 @@ describe.each(['light', 'dark'])('text contrast of the %s palette', scheme => {
     it.each(PARTS_OF_SPEECH)('is at least 4.5 for the %s tag', pos => {
       const layers = [
         colors[backgroundName],
-        applyOpacity(colors[pos], TAG_OPACITY),
+        applyOpacity(colors[pos], TAG_BACKGROUND_OPACITY),
       ];
 
       expect(computeContrast(colors[pos], layers)).toBeGreaterThanOrEqual(

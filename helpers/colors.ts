@@ -66,6 +66,9 @@ export const PALETTES: Record<ColorScheme, ColorTokens> = {
   dark: DARK_PALETTE,
 };
 
+/** The opacity of a part-of-speech color behind its own text. */
+export const TAG_BACKGROUND_OPACITY = 0.12;
+
 /** `hexColor` has the form #RRGGBB. */
 export const applyOpacity = (hexColor: string, opacity: number): string =>
   hexColor +

@@ -4,7 +4,7 @@ type Price =
   | {status: 'loading' | 'unavailable'}
   | {status: 'available'; priceString: string};
 
-type BillingOperation = 'purchase' | 'restore';
+export type BillingOperation = 'purchase' | 'restore';
 
 interface BillingState {
   price: Price;

@@ -35,8 +35,10 @@ const LISTS = {
   },
 };
 
+export type ListName = keyof typeof LISTS;
+
 interface Props {
-  listName: keyof typeof LISTS;
+  listName: ListName;
   isVisible: boolean;
   onClose(): void;
 }

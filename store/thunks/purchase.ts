@@ -9,6 +9,7 @@ import {
   selectPrice,
   setBillingOperation,
   setPrice,
+  type BillingOperation,
 } from '../billing';
 import {
   grantOwnership,
@@ -56,10 +57,11 @@ export const verifyOwnership =
     const initialRecord = selectPurchase(getState());
     const {isStoreReachable, transaction} =
       await fetchOwnership(billingProvider);
-    const isAnswerStale = selectPurchase(getState()) !== initialRecord;
+    // A purchase or restore during the request replaces the record.
+    const isResponseStale = selectPurchase(getState()) !== initialRecord;
     if (transaction) {
       dispatch(grantOwnership(transaction));
-    } else if (isStoreReachable && !isAnswerStale) {
+    } else if (isStoreReachable && !isResponseStale) {
       dispatch(revokeOwnership());
     }
   };
@@ -83,15 +85,15 @@ export const loadPrice =
   };
 
 const runBillingOperation =
-  (name: 'purchase' | 'restore', operation: AsyncAppThunk): AsyncAppThunk =>
+  (operation: BillingOperation, thunk: AsyncAppThunk): AsyncAppThunk =>
   async (dispatch, getState) => {
     if (selectBillingOperation(getState()) !== null) {
       return;
     }
     dispatch(clearTransientToast());
-    dispatch(setBillingOperation(name));
+    dispatch(setBillingOperation(operation));
     try {
-      await dispatch(operation);
+      await dispatch(thunk);
     } catch {
       dispatch(showToast('storeUnreachable'));
     }

@@ -1,12 +1,12 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {ThemedText} from '../../components/ThemedText';
-import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import type {SheetPage} from '../../store/sheet';
 import {Corrections} from './Corrections';
 import {EntryLinks} from './EntryLinks';
 import {messages} from './messages';
 import {PageLayout} from './PageLayout';
+import {PageSubtitle} from './PageSubtitle';
 import {SentenceAndNote} from './SentenceAndNote';
 
 export const NotFoundPage: FC<SheetPage> = ({word, sentence}) => {
@@ -19,12 +19,9 @@ export const NotFoundPage: FC<SheetPage> = ({word, sentence}) => {
         </ThemedText>
       }
       subtitle={
-        <ThemedText
-          variant="body"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <PageSubtitle>
           {formatMessage(messages.notFoundDescription)}
-        </ThemedText>
+        </PageSubtitle>
       }>
       <EntryLinks words={[]} sentence={sentence} />
       {/* A word that was saved with an earlier dictionary keeps its note. */}

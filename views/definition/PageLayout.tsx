@@ -23,6 +23,8 @@ import {closeSheet} from '../../store/thunks/sheet';
 import {messages} from './messages';
 import {SheetDragContext, SheetScrollContext} from './sheetContexts';
 
+/** How far a header button extends into the sheet's margin, which aligns its icon with the text. */
+export const HEADER_BUTTON_OUTSET = 10;
 const CLOSE_OVERSCROLL_DISTANCE = 70;
 
 interface Props extends PropsWithChildren {
@@ -94,9 +96,9 @@ const createStyles = (colors: ColorTokens) =>
     titleRow: {
       flexDirection: 'row',
       alignItems: 'flex-start',
-      marginRight: -10,
+      marginRight: -HEADER_BUTTON_OUTSET,
     },
-    backButton: {marginLeft: -10},
+    backButton: {marginLeft: -HEADER_BUTTON_OUTSET},
     title: {flex: 1, alignSelf: 'center'},
     body: {gap: 18, paddingTop: 4, paddingHorizontal: SHEET_MARGIN},
   });

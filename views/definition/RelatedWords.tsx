@@ -1,13 +1,11 @@
 import {useState, type FC} from 'react';
-import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {TextButton} from '../../components/controls/TextButton';
 import {ThemedText} from '../../components/ThemedText';
 import type {Sentence} from '../../recognition/types';
 import {useAppDispatch} from '../../store/hooks';
 import {lookUpInSheet} from '../../store/thunks/sheet';
-import {messages} from './messages';
 import {RelatedWordChip} from './RelatedWordChip';
+import {ShowMoreButton} from './ShowMoreButton';
 
 const COLLAPSED_WORD_COUNT = 8;
 
@@ -25,7 +23,6 @@ export const RelatedWords: FC<Props> = ({
   isOutlined = false,
   sentence,
 }) => {
-  const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_WORD_COUNT);
 
@@ -46,16 +43,11 @@ export const RelatedWords: FC<Props> = ({
             onPress={() => dispatch(lookUpInSheet(word, 'related', sentence))}
           />
         ))}
-        {words.length > visibleCount && (
-          <TextButton
-            label={formatMessage(messages.showMore, {
-              count: words.length - visibleCount,
-            })}
-            variant="smallButton"
-            style={styles.showMore}
-            onPress={() => setVisibleCount(words.length)}
-          />
-        )}
+        <ShowMoreButton
+          hiddenCount={words.length - visibleCount}
+          style={styles.showMore}
+          onPress={() => setVisibleCount(words.length)}
+        />
       </View>
     </View>
   );

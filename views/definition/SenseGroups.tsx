@@ -1,7 +1,5 @@
 import {useState, type FC} from 'react';
-import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
-import {TextButton} from '../../components/controls/TextButton';
 import {
   NumberedSense,
   SENSE_INDENT,
@@ -9,7 +7,7 @@ import {
 import {PartOfSpeechTag} from '../../components/words/PartOfSpeechTag';
 import type {Sense} from '../../dictionary/types';
 import {groupSenses} from '../../helpers/groupSenses';
-import {messages} from './messages';
+import {ShowMoreButton} from './ShowMoreButton';
 
 const COLLAPSED_SENSE_COUNT = 3;
 
@@ -18,7 +16,6 @@ interface Props {
 }
 
 const SenseGroup: FC<Props> = ({senses}) => {
-  const {formatMessage} = useIntl();
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_SENSE_COUNT);
   return (
     <View style={styles.group}>
@@ -26,16 +23,11 @@ const SenseGroup: FC<Props> = ({senses}) => {
       {senses.slice(0, visibleCount).map((sense, index) => (
         <NumberedSense key={index} sense={sense} senseNumber={index + 1} />
       ))}
-      {senses.length > visibleCount && (
-        <TextButton
-          label={formatMessage(messages.showMore, {
-            count: senses.length - visibleCount,
-          })}
-          variant="smallButton"
-          style={styles.showMore}
-          onPress={() => setVisibleCount(senses.length)}
-        />
-      )}
+      <ShowMoreButton
+        hiddenCount={senses.length - visibleCount}
+        style={styles.showMore}
+        onPress={() => setVisibleCount(senses.length)}
+      />
     </View>
   );
 };

@@ -1,10 +1,11 @@
 import type {FC} from 'react';
 import {Headword} from '../../components/words/Headword';
-import {SHEET_MARGIN} from '../../helpers/layout';
+import {MIN_TARGET_SIZE, SHEET_MARGIN} from '../../helpers/layout';
 import {useAppSelector} from '../../store/hooks';
 import {selectHasPreviousPage} from '../../store/sheet';
+import {HEADER_BUTTON_OUTSET} from './PageLayout';
 
-const HEADER_BUTTON_WIDTH = 34;
+const HEADER_BUTTON_WIDTH = MIN_TARGET_SIZE - HEADER_BUTTON_OUTSET;
 
 interface Props {
   text: string;

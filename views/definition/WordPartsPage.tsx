@@ -1,14 +1,13 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {ThemedText} from '../../components/ThemedText';
 import type {WordPart} from '../../dictionary/types';
-import {MAX_COMPACT_FONT_SCALE} from '../../helpers/typography';
 import {formatWordParts} from '../../helpers/wordText';
 import type {SheetPage} from '../../store/sheet';
 import {Corrections} from './Corrections';
 import {EntryLinks} from './EntryLinks';
 import {messages} from './messages';
 import {PageLayout} from './PageLayout';
+import {PageSubtitle} from './PageSubtitle';
 import {SentenceAndNote} from './SentenceAndNote';
 import {SheetHeadword} from './SheetHeadword';
 
@@ -23,14 +22,11 @@ export const WordPartsPage: FC<Props> = ({word, sentence, parts}) => {
     <PageLayout
       title={<SheetHeadword text={word} />}
       subtitle={
-        <ThemedText
-          variant="body"
-          color="textSecondary"
-          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <PageSubtitle>
           {formatMessage(messages.partsDescription, {
             parts: formatWordParts(parts),
           })}
-        </ThemedText>
+        </PageSubtitle>
       }>
       <EntryLinks
         words={parts.map(part => part.headword)}

@@ -1,6 +1,9 @@
 import {useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
-import {ClearListDialog} from '../../components/dialogs/ClearListDialog';
+import {
+  ClearListDialog,
+  type ListName,
+} from '../../components/dialogs/ClearListDialog';
 import {SettingsRow} from '../../components/lists/SettingsRow';
 import {SettingsSection} from '../../components/lists/SettingsSection';
 import {selectHistoryCount} from '../../store/history';
@@ -16,9 +19,7 @@ export const WordsSection: FC = () => {
   const isVocabularyEmpty = useAppSelector(
     state => selectVocabCount(state) === 0,
   );
-  const [listToClear, setListToClear] = useState<
-    'history' | 'vocabulary' | null
-  >(null);
+  const [listToClear, setListToClear] = useState<ListName | null>(null);
   const closeDialog = () => setListToClear(null);
 
   return (
