@@ -8,7 +8,7 @@ export const TABLE_NAMES = [
 
 export type TableName = (typeof TABLE_NAMES)[number];
 
-export interface Manifest {
+interface Manifest {
   version: string;
   /** For each table, the key of each shard's first row. */
   firstKeys: Record<TableName, string[]>;
