@@ -1,13 +1,5 @@
+import {createMemoryStorage} from '../tests/support/memoryStorage';
 import {FakeBillingProvider} from './FakeBillingProvider';
-
-const createMemoryStorage = () => {
-  const values = new Map();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-    removeItem: async key => values.delete(key),
-  };
-};
 
 const skipLatency = async promise => {
   const [result] = await Promise.all([promise, jest.runAllTimersAsync()]);

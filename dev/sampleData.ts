@@ -23,7 +23,7 @@ const LOOKUPS = [
   ['palimpsest', 'palimpsest', 'scan', 8 * MINUTES_PER_DAY],
 ] as const;
 
-/** The starred headwords of LOOKUPS. */
+/** Each headword of LOOKUPS that is in the vocabulary, with its note. */
 const NOTES_BY_HEADWORD: Record<string, string | null> = {
   sonorous: 'A sonorous bell called the pickers in from the field.',
   meander: 'The lane meandered between two rows of poplars.',
@@ -35,7 +35,7 @@ const NOTES_BY_HEADWORD: Record<string, string | null> = {
 };
 
 /** Returns the state of each stored slice, with dates relative to `now`. */
-export const createSampleData = (now: Date) => {
+const createSampleData = (now: Date) => {
   const historyItems: HistoryItem[] = LOOKUPS.map(
     ([word, headword, source, ageMinutes]) => ({
       id: createUuid(),

@@ -3,6 +3,8 @@ import {parseEnvelope, serializeEnvelope} from '../store/persistence/envelope';
 import {DEFAULT_SETTINGS, type Settings} from '../store/settings';
 
 const KEY_PREFIX = 'wordloupe:';
+// The threshold of `lookupsSinceAd` in store/adPolicy.ts.
+const DUE_LOOKUP_COUNT = 5;
 
 export const writeSlice = (
   storage: KeyValueStorage,
@@ -26,7 +28,7 @@ export const skipTutorial = (storage: KeyValueStorage) =>
 export const makeAdDue = (storage: KeyValueStorage) =>
   updateStoredSettings(storage, {
     tutorialDone: true,
-    lookupsSinceAd: 5,
+    lookupsSinceAd: DUE_LOOKUP_COUNT,
     lastAdAt: null,
   });
 

@@ -1,10 +1,10 @@
 const DRAG_THRESHOLD_PX = 10;
 
-const findAncestor = (event: Event, matches: (element: Element) => boolean) =>
+const findAncestor = (event: Event, predicate: (element: Element) => boolean) =>
   event
     .composedPath()
     .filter(target => target instanceof HTMLElement)
-    .find(matches);
+    .find(predicate);
 
 const canScrollHorizontally = (element: Element) =>
   element.scrollWidth > element.clientWidth &&
@@ -14,22 +14,26 @@ const canScrollVertically = (element: Element) =>
   element.scrollHeight > element.clientHeight &&
   getComputedStyle(element).overflowY === 'auto';
 
-/** Makes a mouse drag act as a touch does: it scrolls horizontally and cancels the press. */
+/**
+ * Makes a mouse drag act as a touch does: it scrolls horizontally and cancels the press.
+ * The wheel scrolls horizontally where no ancestor scrolls vertically.
+ */
 export const addMouseGestures = () => {
-  let scroller: Element | undefined;
-  let origin = {x: 0, y: 0};
+  let scrollContainer: Element | undefined;
+  let pressPoint = {x: 0, y: 0};
   let hasDragged = false;
 
   const startPress = (event: PointerEvent) => {
-    scroller = findAncestor(event, canScrollHorizontally);
-    origin = event;
+    scrollContainer = findAncestor(event, canScrollHorizontally);
+    pressPoint = event;
     hasDragged = false;
   };
 
   const trackDrag = ({buttons, x, y, movementX}: MouseEvent) => {
     if (buttons === 1) {
-      hasDragged ||= Math.hypot(x - origin.x, y - origin.y) > DRAG_THRESHOLD_PX;
-      scroller?.scrollBy({left: -movementX});
+      hasDragged ||=
+        Math.hypot(x - pressPoint.x, y - pressPoint.y) > DRAG_THRESHOLD_PX;
+      scrollContainer?.scrollBy({left: -movementX});
     }
   };
 

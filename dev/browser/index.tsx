@@ -5,9 +5,13 @@ import {addMouseGestures} from './addMouseGestures';
 import {applySafeAreaInsets} from './applySafeAreaInsets';
 import {CameraView} from './camera/CameraView';
 import {loadFonts} from './loadFonts';
-import {Panel} from './panel/Panel';
+import {ControlPanel} from './panel/ControlPanel';
 import {runQueryActions} from './previewActions';
-import {getOption, subscribeToOptions} from './previewOptions';
+import {
+  getOption,
+  removeRevokedPictureUrl,
+  subscribeToOptions,
+} from './previewOptions';
 import {BlurView} from './services/BlurView';
 import {cameraPermission} from './services/cameraPermission';
 import {createTextRecognizer} from './services/createTextRecognizer';
@@ -32,6 +36,7 @@ const moveCaretToEnd = ({target}: FocusEvent) => {
 };
 
 const startPreview = async () => {
+  removeRevokedPictureUrl();
   applySafeAreaInsets();
   addMouseGestures();
   window.addEventListener('focusin', moveCaretToEnd);
@@ -46,7 +51,7 @@ const startPreview = async () => {
   // The panel renders into desktop.html from this frame, so that it shares the stand-ins.
   const panelElement = parent.document.getElementById('panel');
   if (panelElement !== null) {
-    createRoot(panelElement).render(<Panel />);
+    createRoot(panelElement).render(<ControlPanel />);
   }
 
   startApp({

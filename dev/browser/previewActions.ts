@@ -32,8 +32,10 @@ export const runQueryActions = async () => {
   replaceQuery(query);
 };
 
+export const relaunchApp = () => parent.location.reload();
+
 /** The app reads storage only at launch, and would overwrite a change made while it runs. */
 export const relaunchWithAction = (name: ActionName) => {
   setQueryParameter('action', name);
-  parent.location.reload();
+  relaunchApp();
 };

@@ -58,3 +58,13 @@ export const useOption = <Name extends OptionName>(name: Name) =>
 
 export const usePictureUrl = () =>
   useSyncExternalStore(subscribeToOptions, () => getQuery().get('picture'));
+
+/** Call at launch: the object URL of a chosen file is revoked when its page unloads. */
+export const removeRevokedPictureUrl = () => {
+  const query = getQuery();
+  if (query.get('picture')?.startsWith('blob:')) {
+    query.delete('picture');
+    query.delete('scene', 'picture');
+    replaceQuery(query);
+  }
+};

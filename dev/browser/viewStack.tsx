@@ -12,6 +12,7 @@ container.id = 'views';
 document.body.prepend(container);
 const root = createRoot(container);
 
+// The views beneath the modals: each visited tab, or a single root view.
 let baseViews: StackView[] = [];
 let currentBaseName = '';
 let modals: StackView[] = [];

@@ -24,6 +24,22 @@ test('the panel sets the scene', async ({page}) => {
   await expect(getChips(phone)).toHaveText(['the', 'quick', 'brown', 'fox']);
 });
 
+test('a relaunch replaces a chosen picture with the default scene', async ({
+  page,
+}) => {
+  const phone = await openPhoneFrame(page, 'action=skip-tutorial');
+  await page
+    .getByLabel('Your own picture', {exact: true})
+    .setInputFiles('assets/icon/icon.svg');
+
+  const loadPromise = page.waitForEvent('load');
+  await getButton(page, 'Relaunch').click();
+  await loadPromise;
+  await getButton(phone, 'Scan').click();
+
+  await expect(getWordButton(phone, 'beekeeper')).toBeVisible();
+});
+
 test('the panel sets the ad mode', async ({page}) => {
   const phone = await openPhoneFrame(
     page,

@@ -28,7 +28,7 @@ const shrinkAroundCenter = (
   height: height / divisor,
 });
 
-/** Zooms around the guide's center, because a still scene cannot be aimed again. */
+/** Zooms around the guide's center, because a static scene cannot be panned. */
 export const CameraView: FC<CameraViewProps> = ({
   ref,
   isActive,

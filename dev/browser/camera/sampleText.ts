@@ -32,6 +32,7 @@ export const BOOK_LINES = [
 /** The line of BOOK_LINES at the center of the guide. */
 export const BOOK_CENTER_LINE_INDEX = 10;
 
+// Columns: name, description, price.
 export const MENU_DISHES = [
   ['Chilled gazpacho', 'cucumber, basil and sourdough', '8'],
   ['Saffron risotto', 'braised fennel and toasted almonds', '17'],

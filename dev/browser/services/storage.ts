@@ -9,7 +9,7 @@ export const browserStorage: KeyValueStorage = {
   getAllKeys: async () => Object.keys(localStorage),
 };
 
-const throwInMode = (mode: OptionValue<'storage'>) => {
+const throwIfStorageModeIs = (mode: OptionValue<'storage'>) => {
   if (getOption('storage') === mode) {
     throw new Error(`Query option storage is "${mode}"`);
   }
@@ -18,11 +18,11 @@ const throwInMode = (mode: OptionValue<'storage'>) => {
 export const storage: KeyValueStorage = {
   ...browserStorage,
   getItem: async key => {
-    throwInMode('failing-read');
+    throwIfStorageModeIs('failing-read');
     return browserStorage.getItem(key);
   },
   setItem: async (key, value) => {
-    throwInMode('failing-write');
+    throwIfStorageModeIs('failing-write');
     return browserStorage.setItem(key, value);
   },
 };

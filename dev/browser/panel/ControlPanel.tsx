@@ -1,13 +1,11 @@
 import type {ChangeEvent, FC} from 'react';
 import {useEventLog} from '../eventLog';
-import {relaunchWithAction} from '../previewActions';
+import {relaunchApp, relaunchWithAction} from '../previewActions';
 import {setQueryParameter} from '../previewOptions';
 import {billingProvider} from '../services/fakeProviders';
 import {OptionSelect} from './OptionSelect';
 
-const relaunchApp = () => parent.location.reload();
-
-// The app checks permission on foreground, which react-native-web derives from this event.
+// The app checks the permission and the voice on foreground, which react-native-web derives from this event.
 const simulateForeground = () =>
   document.dispatchEvent(new Event('visibilitychange'));
 
@@ -21,7 +19,7 @@ const selectPicture = (event: ChangeEvent<HTMLInputElement>) => {
   event.target.value = '';
 };
 
-export const Panel: FC = () => {
+export const ControlPanel: FC = () => {
   const messages = useEventLog();
   return (
     <>
