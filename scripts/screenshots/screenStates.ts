@@ -1,17 +1,20 @@
 import {
+  endSwipe,
   fillField,
+  openSearch,
+  openSheet,
   openTab,
   pressButton,
   scrollToText,
-  searchWord,
   startSwipe,
   tapInsideGuide,
-  typeQuery,
+  toggleTorch,
+  waitForChips,
   waitForText,
   type Step,
 } from './steps';
 
-export interface ScreenState {
+interface ScreenState {
   name: string;
   /** Query options of the preview. */
   options?: Record<string, string>;
@@ -20,7 +23,7 @@ export interface ScreenState {
 
 const LONGEST_NOTE =
   'The laconic reply took three weeks to arrive and ran to four words, none of them an apology. She pinned it above her desk, where it stayed through two winters and one move, slowly turning pale yellow.';
-const DUE_WORD_COUNT = 7;
+const SAMPLE_VOCABULARY_SIZE = 7;
 const EMPTY_LISTS = {action: 'skip-tutorial'};
 const FIRST_LAUNCH = {action: 'reset-data', permission: 'requestable'};
 
@@ -40,16 +43,13 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'scanner-scanning',
     options: {recognition: 'slow'},
-    steps: [
-      page => page.getByRole('switch', {name: 'Flashlight'}).click(),
-      pressButton('Scan'),
-    ],
+    steps: [toggleTorch, pressButton('Scan')],
   },
   {name: 'scanner-results', steps: SCAN_STEPS},
   {
     name: 'scanner-menu',
     options: {scene: 'menu', blur: 'android'},
-    steps: [tapInsideGuide, page => page.getByRole('toolbar').waitFor()],
+    steps: [tapInsideGuide, waitForChips],
   },
   {
     name: 'scanner-no-text',
@@ -101,22 +101,22 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'sheet-related',
     steps: [...openChip('laconic'), pressButton('terse')],
   },
-  {name: 'sheet-alternates', steps: searchWord('saw')},
-  {name: 'sheet-parts', steps: searchWord('unelected')},
+  {name: 'sheet-alternates', steps: [openSheet('saw')]},
+  {name: 'sheet-parts', steps: [openSheet('unelected')]},
   {
     name: 'sheet-long-word',
-    steps: searchWord('dichlorodiphenyltrichloroethane'),
+    steps: [openSheet('dichlorodiphenyltrichloroethane')],
   },
-  {name: 'sheet-not-found', steps: searchWord('recieve')},
+  {name: 'sheet-not-found', steps: [openSheet('recieve')]},
   {
     name: 'sheet-no-voice',
     options: {voice: 'missing'},
-    steps: [...searchWord('lead'), pressButton(/^Speak/)],
+    steps: [openSheet('lead'), pressButton(/^Speak/)],
   },
   {name: 'search-empty', steps: [pressButton('Type a word')]},
-  {name: 'search-results', steps: typeQuery('sang')},
-  {name: 'search-suggestions', steps: typeQuery('ephemerel')},
-  {name: 'search-no-match', steps: typeQuery('zzqxwvk')},
+  {name: 'search-results', steps: [openSearch('sang')]},
+  {name: 'search-suggestions', steps: [openSearch('ephemerel')]},
+  {name: 'search-no-match', steps: [openSearch('zzqxwvk')]},
   {name: 'vocabulary-list', steps: [openTab('Vocabulary')]},
   {
     name: 'vocabulary-swipe',
@@ -127,7 +127,7 @@ export const SCREEN_STATES: ScreenState[] = [
     steps: [
       openTab('Vocabulary'),
       startSwipe('meander', 170),
-      page => page.mouse.up(),
+      endSwipe,
       waitForText('Undo'),
     ],
   },
@@ -155,7 +155,10 @@ export const SCREEN_STATES: ScreenState[] = [
     name: 'review-summary',
     steps: [
       ...REVIEW_STEPS,
-      ...Array.from({length: DUE_WORD_COUNT}, () => ANSWER_STEPS).flat(),
+      ...Array.from(
+        {length: SAMPLE_VOCABULARY_SIZE},
+        () => ANSWER_STEPS,
+      ).flat(),
     ],
   },
   {name: 'settings-top', steps: [openTab('Settings'), waitForText('$')]},
@@ -214,10 +217,6 @@ export const SCREEN_STATES: ScreenState[] = [
   {
     name: 'test-ad',
     options: {action: 'make-ad-due'},
-    steps: [
-      ...searchWord('fox'),
-      pressButton('Close'),
-      page => page.getByRole('button', {name: 'Close ad'}).waitFor(),
-    ],
+    steps: [openSheet('fox'), pressButton('Close'), waitForText('Close ad')],
   },
 ];

@@ -1,16 +1,18 @@
 import type {Page} from '@playwright/test';
+import {getBox, getButton, getTab} from '../../tests/e2e/locators';
+import {searchWord, typeQuery} from '../../tests/e2e/searchWord';
 
 export type Step = (page: Page) => Promise<unknown>;
 
 export const pressButton =
   (name: string | RegExp): Step =>
   page =>
-    page.getByRole('button', {name, exact: true}).first().click();
+    getButton(page, name).first().click();
 
 export const openTab =
   (name: string): Step =>
   page =>
-    page.getByRole('tab', {name}).click();
+    getTab(page, name).click();
 
 export const fillField =
   (label: string, text: string): Step =>
@@ -30,6 +32,11 @@ export const scrollToText =
       .first()
       .evaluate(element => element.scrollIntoView({block: 'center'}));
 
+export const toggleTorch: Step = page =>
+  page.getByRole('switch', {name: 'Flashlight'}).click();
+
+export const waitForChips: Step = page => page.getByRole('toolbar').waitFor();
+
 export const tapInsideGuide: Step = async page => {
   const {width, height} = await page.evaluate(() => ({
     width: innerWidth,
@@ -38,25 +45,25 @@ export const tapInsideGuide: Step = async page => {
   await page.mouse.click(width * 0.3, height * 0.36);
 };
 
-/** Drags the row to the left by `distance`, and does not release it. */
+/** Drags the row to the left by `distancePx`, and does not release it. */
 export const startSwipe =
-  (word: string, distance: number): Step =>
+  (word: string, distancePx: number): Step =>
   async page => {
-    const rowTop = await page
-      .getByText(word, {exact: true})
-      .evaluate(element => element.getBoundingClientRect().top);
+    const {top: rowTop} = await getBox(page.getByText(word, {exact: true}));
     const startX = 230;
     await page.mouse.move(startX, rowTop);
     await page.mouse.down();
-    await page.mouse.move(startX - distance, rowTop, {steps: 10});
+    await page.mouse.move(startX - distancePx, rowTop, {steps: 10});
   };
 
-export const typeQuery = (query: string): Step[] => [
-  pressButton('Type a word'),
-  fillField('Search the dictionary', query),
-];
+export const endSwipe: Step = page => page.mouse.up();
 
-export const searchWord = (word: string): Step[] => [
-  ...typeQuery(word),
-  page => page.keyboard.press('Enter'),
-];
+export const openSearch =
+  (query: string): Step =>
+  page =>
+    typeQuery(page, query);
+
+export const openSheet =
+  (word: string): Step =>
+  page =>
+    searchWord(page, word);

@@ -9,7 +9,9 @@ import {
   getWordButton,
 } from './locators';
 
-const GUIDE_CENTER = {x: 195, y: 304};
+const SCREEN_CENTER_X = 195;
+const GUIDE_CENTER = {x: SCREEN_CENTER_X, y: 304};
+// Where the "book" scene prints the word "orchard".
 const ORCHARD_POSITION = {x: 210, y: 339};
 
 test('a scanned word opens its definition', async ({page}) => {
@@ -44,7 +46,7 @@ test('a tap on a printed word centers its chip', async ({page}) => {
   const chip = getWordButton(page, 'orchard');
   await expect
     .poll(async () => getCenter(await getBox(chip)).x)
-    .toBeCloseTo(195, -1);
+    .toBeCloseTo(SCREEN_CENTER_X, -1);
 });
 
 test('a scan scrolls the first rare word into view', async ({page}) => {

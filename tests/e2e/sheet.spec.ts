@@ -1,15 +1,19 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import {test} from './fixtures';
 import {swipeElement} from './gestures';
-import {getBox, getButton} from './locators';
+import {getBox} from './locators';
+import {searchWord} from './searchWord';
+
+const SCREEN_HEIGHT = 844;
+
+const expectFullyOpen = (sheet: Locator) =>
+  expect.poll(async () => (await getBox(sheet)).bottom).toBe(SCREEN_HEIGHT);
 
 const openSheet = async (page: Page, word: string) => {
   await page.goto('/?action=skip-tutorial');
-  await getButton(page, 'Type a word').tap();
-  await page.getByLabel('Search the dictionary').fill(word);
-  await page.keyboard.press('Enter');
+  await searchWord(page, word);
   const sheet = page.getByRole('dialog');
-  await expect.poll(async () => (await getBox(sheet)).bottom).toBe(844);
+  await expectFullyOpen(sheet);
   return sheet;
 };
 
@@ -26,7 +30,7 @@ test('the sheet springs back after a short drag', async ({page}) => {
 
   await swipeElement(sheet.getByRole('heading', {name: 'run'}), {y: 60});
 
-  await expect.poll(async () => (await getBox(sheet)).bottom).toBe(844);
+  await expectFullyOpen(sheet);
 });
 
 test('a tap on the backdrop closes the sheet', async ({page}) => {
@@ -42,11 +46,11 @@ test('the sheet of a short entry covers less than half the screen', async ({
 }) => {
   const sheet = await openSheet(page, 'eaves');
 
-  expect((await getBox(sheet)).height).toBeLessThan(422);
+  expect((await getBox(sheet)).height).toBeLessThan(SCREEN_HEIGHT / 2);
 });
 
 test('the sheet of a long entry stops at 90% of the screen', async ({page}) => {
   const sheet = await openSheet(page, 'run');
 
-  expect((await getBox(sheet)).height).toBeCloseTo(759.6, 0);
+  expect((await getBox(sheet)).height).toBeCloseTo(SCREEN_HEIGHT * 0.9, 0);
 });

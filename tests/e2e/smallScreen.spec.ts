@@ -1,11 +1,12 @@
 import {expect, type Page} from '@playwright/test';
 import {test} from './fixtures';
 import {getButton, getTab} from './locators';
+import {searchWord} from './searchWord';
 
 test.use({viewport: {width: 320, height: 568}});
 
 /** Lists controls (`role`) and text (`dir`) that cross a screen edge, outside the scrolling chip strip. */
-const findOverflowingText = (page: Page) =>
+const findOverflowingLabels = (page: Page) =>
   page
     .locator(
       ':is([role], [dir]):not([aria-hidden="true"] *, [role="toolbar"] *)',
@@ -19,22 +20,25 @@ const findOverflowingText = (page: Page) =>
         .map(element => element.ariaLabel ?? element.textContent),
     );
 
-test('every tab fits a small screen', async ({page}) => {
-  await page.goto('/?action=load-sample-data');
+// Each button appears once the content of its tab has loaded.
+const BUTTON_NAMES_BY_TAB = {
+  Scanner: 'Scan',
+  Vocabulary: /^sonorous/,
+  History: /^sonorous/,
+  Settings: /^Remove Ads \$/,
+};
 
-  for (const [tabName, buttonName] of Object.entries({
-    Vocabulary: /^sonorous/,
-    History: /^sonorous/,
-    Settings: /^Remove Ads \$/,
-    Scanner: 'Scan',
-  })) {
+for (const [tabName, buttonName] of Object.entries(BUTTON_NAMES_BY_TAB)) {
+  test(`${tabName} fits a small screen`, async ({page}) => {
+    await page.goto('/?action=load-sample-data');
+
     await getTab(page, tabName).tap();
     await getButton(page, buttonName).waitFor();
 
     await expect(page.getByRole('tablist')).toBeInViewport({ratio: 1});
-    expect(await findOverflowingText(page)).toEqual([]);
-  }
-});
+    expect(await findOverflowingLabels(page)).toEqual([]);
+  });
+}
 
 test('every tutorial card fits a small screen', async ({page}) => {
   await page.goto('/');
@@ -46,7 +50,7 @@ test('every tutorial card fits a small screen', async ({page}) => {
     'Save a favourite',
   ]) {
     await expect(page.getByRole('heading', {name})).toBeInViewport({ratio: 1});
-    await expect.poll(() => findOverflowingText(page)).toEqual([]);
+    await expect.poll(() => findOverflowingLabels(page)).toEqual([]);
     await getButton(page, /^(Next|Done)$/).tap();
   }
 });
@@ -54,12 +58,8 @@ test('every tutorial card fits a small screen', async ({page}) => {
 test('the sheet of a 31-letter word fits a small screen', async ({page}) => {
   await page.goto('/?action=skip-tutorial');
 
-  await getButton(page, 'Type a word').tap();
-  await page
-    .getByLabel('Search the dictionary')
-    .fill('dichlorodiphenyltrichloroethane');
-  await page.keyboard.press('Enter');
+  await searchWord(page, 'dichlorodiphenyltrichloroethane');
 
   await expect(page.getByRole('dialog')).toBeInViewport({ratio: 1});
-  expect(await findOverflowingText(page)).toEqual([]);
+  expect(await findOverflowingLabels(page)).toEqual([]);
 });

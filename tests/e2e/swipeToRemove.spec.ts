@@ -3,6 +3,8 @@ import {test} from './fixtures';
 import {swipeElement} from './gestures';
 import {getButton, getTab, getWordButton} from './locators';
 
+const UNDO_TIMEOUT_MS = 5000;
+
 // Sample words that have a row in both Vocabulary and History.
 const WORDS = [
   'sonorous',
@@ -19,7 +21,16 @@ test.use({viewport: {width: 390, height: 1400}});
 const getRowBoxes = (page: Page) =>
   Promise.all(WORDS.map(word => getWordButton(page, word).boundingBox()));
 
+/** On a slow machine, a swipe can take longer than the 5 s timeout of Undo. */
+const disableUndoTimeout = (page: Page) =>
+  page.addInitScript(undoTimeoutMs => {
+    const scheduleTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...args) =>
+      delayMs === undoTimeoutMs ? 0 : scheduleTimer(callback, delayMs, ...args);
+  }, UNDO_TIMEOUT_MS);
+
 const openList = async (page: Page, tabName: string) => {
+  await disableUndoTimeout(page);
   await page.goto('/?action=load-sample-data');
   await getTab(page, tabName).tap();
   await getWordButton(page, 'palimpsest').tap({trial: true});
