@@ -12,6 +12,8 @@ const DRAWABLE_DIRECTORY = 'android/app/src/main/res/drawable';
 
 const IOS_ICON_SIZE_PX = 1024;
 const IOS_LAUNCH_MARK_SIZE_PT = 120;
+// Approximates the mask that iOS applies to an app icon.
+const IOS_ICON_CORNER_RADIUS = '22.5%';
 
 // Android fixes both canvas sizes. A launcher's mask keeps at least a 66 dp circle.
 const ADAPTIVE_ICON_LAYOUT = {canvasSizeDp: 108, artworkSizeDp: 64};
@@ -76,7 +78,9 @@ const buildIosImages = async (page: Page): Promise<void> => {
     path: `${ASSET_CATALOG_DIRECTORY}/AppIcon.appiconset/AppIcon.png`,
   });
 
-  await page.addStyleTag({content: 'svg {border-radius: 22.5%}'});
+  await page.addStyleTag({
+    content: `svg {border-radius: ${IOS_ICON_CORNER_RADIUS}}`,
+  });
   for (const scale of [2, 3]) {
     const sizePx = IOS_LAUNCH_MARK_SIZE_PT * scale;
     await page.setViewportSize({width: sizePx, height: sizePx});

@@ -3,7 +3,7 @@ export type PathAttributes = Record<string, string>;
 
 export interface DrawableLayout {
   canvasSizeDp: number;
-  /** The size of the SVG's view box, which is centred on the canvas. */
+  /** The size of the SVG's view box, which is centered on the canvas. */
   artworkSizeDp: number;
 }
 

@@ -20,6 +20,7 @@ const saveFile = async () => {
   nitroImage.savedFileCount++;
 };
 
+/** As with a Nitro hybrid object, any access after `dispose` throws. */
 export const createDisposable = members => {
   nitroImage.undisposedCount++;
   const {proxy, revoke} = Proxy.revocable(

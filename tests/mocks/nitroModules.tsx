@@ -9,7 +9,7 @@ const PreviewView = ({hybridRef}) => {
   useEffect(() => {
     hybridRef({createMeteringPoint: (x, y) => ({x, y})});
   }, [hybridRef]);
-  return <View testID="native-camera-preview" />;
+  return <View />;
 };
 
 export const NitroModules = {createHybridObject: name => HYBRID_OBJECTS[name]};

@@ -6,7 +6,7 @@ export const PERMISSIONS = {
 };
 
 const createInitialState = () => ({
-  /** 'granted', 'denied' (the system can still prompt) or 'blocked'. */
+  /** 'granted', 'denied' (the system can still prompt), 'blocked' or 'unavailable'. */
   cameraStatus: 'granted',
   isPromptAccepted: true,
   promptCount: 0,

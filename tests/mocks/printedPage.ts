@@ -1,11 +1,11 @@
-// The share of a line's pitch that its letters fill.
+// The height of a word's box, as a fraction of the line height.
 const WORD_HEIGHT_RATIO = 0.7;
-// A short text keeps the proportions of print instead of filling the image.
+// The minimum grid size, so that the boxes of a short text do not fill the image.
 const MIN_ROW_COUNT = 10;
 const MIN_COLUMN_COUNT = 40;
 
 const createInitialState = () => ({
-  /** What the camera sees inside the guide. Lines are separated by "\n". */
+  /** The text inside the guide. Lines are separated by "\n". */
   text: 'The quick brown fox',
   isFailing: false,
   delayMs: 0,
@@ -13,7 +13,7 @@ const createInitialState = () => ({
   imageSize: {width: 1000, height: 500},
 });
 
-/** Sets the text on a monospaced grid. Boxes are fractions of the image, from its top-left corner. */
+/** Lays out `text` on a monospaced grid. Boxes are fractions of the image, from its top-left corner. */
 const layOutLines = () => {
   const lines = printedPage.text.split('\n');
   const rowCount = Math.max(MIN_ROW_COUNT, lines.length);
