@@ -5,7 +5,7 @@ import {permissions} from '../mocks/permissions';
 import {storeBilling} from '../mocks/storeBillingModule';
 import {tts} from '../mocks/tts';
 import {createHistoryItem, createVocabItem} from '../support/storeItems';
-import {launchApp, presentAd, startProcess} from './driver/app';
+import {launchApp, launchOnTab, presentAd, startProcess} from './driver/app';
 import {createPastTimestamp} from './driver/clock';
 import {getViewColors} from './driver/colors';
 import {getRowWords, swipeRow} from './driver/list';
@@ -110,8 +110,7 @@ it('7. Favourite and undo: shares the star, and restores a swiped word', async (
 });
 
 it('8. Speech rate: speaks slowly at 0.5, and restarts on a second tap', async () => {
-  await launchApp();
-  await openTab('Settings');
+  await launchOnTab('Settings');
   await releaseSlider('speech-rate-slider', 0.5);
   await openTab('Scanner');
   await lookUpWord('fox');
@@ -142,8 +141,7 @@ it('9. Ad timing: shows an interstitial after the 5th lookup, not the 6th', asyn
 
 describe('10. Remove Ads', () => {
   beforeEach(async () => {
-    await launchApp({settings: {lookupsSinceAd: 5}});
-    await openTab('Settings');
+    await launchOnTab('Settings', {settings: {lookupsSinceAd: 5}});
     await pressButton('Remove Ads');
   });
 
@@ -160,8 +158,7 @@ describe('10. Remove Ads', () => {
     asyncStorage.values.clear();
     // The store's cache is empty at launch, so only Restore can find the purchase.
     storeBilling.purchase = null;
-    await launchApp();
-    await openTab('Settings');
+    await launchOnTab('Settings');
     expect(queryText('Purchased')).toBeNull();
 
     storeBilling.setPurchase('purchased');
@@ -172,11 +169,10 @@ describe('10. Remove Ads', () => {
 
 it('11. Clear history: empties History and keeps Vocabulary', async () => {
   const words = 'one two three four five six seven eight nine ten'.split(' ');
-  await launchApp({
+  await launchOnTab('History', {
     history: words.map(word => createHistoryItem(word)),
     vocabulary: [createVocabItem('two')],
   });
-  await openTab('History');
 
   await pressButton('Clear all');
   await pressDialogButton('Clear all');
@@ -193,8 +189,7 @@ it('12. Dark mode: renders every tab and the sheet in the dark palette', async (
   };
   // Without the permission, Scanner shows a themed panel instead of the camera.
   permissions.cameraStatus = 'denied';
-  await launchApp();
-  await openTab('Settings');
+  await launchOnTab('Settings');
   await selectSegment('Dark');
 
   for (const tabName of ['Settings', 'History', 'Vocabulary', 'Scanner']) {

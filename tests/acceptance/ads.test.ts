@@ -1,5 +1,11 @@
 import {appState} from '../mocks/appState';
-import {adProvider, launchApp, presentAd, startProcess} from './driver/app';
+import {
+  adProvider,
+  launchApp,
+  launchOnTab,
+  presentAd,
+  startProcess,
+} from './driver/app';
 import {advanceTime, createPastTimestamp} from './driver/clock';
 import {lookUpWord} from './driver/scanner';
 import {
@@ -157,8 +163,7 @@ describe('ad privacy choices', () => {
   };
 
   beforeEach(async () => {
-    await launchApp({settings: {lookupsSinceAd: 5}});
-    await openTab('Settings');
+    await launchOnTab('Settings', {settings: {lookupsSinceAd: 5}});
     await pressButton('Ad privacy choices');
   });
 

@@ -1,6 +1,6 @@
 import {appState} from '../mocks/appState';
 import {createHistoryItem} from '../support/storeItems';
-import {launchApp} from './driver/app';
+import {launchApp, launchOnTab} from './driver/app';
 import {advanceTime, createPastTimestamp} from './driver/clock';
 import {
   getRowTexts,
@@ -21,10 +21,7 @@ import {
 import {closeSheet} from './driver/sheet';
 import {readStoredHistory} from './driver/storage';
 
-const launchOnHistory = async history => {
-  await launchApp({history});
-  await openTab('History');
-};
+const launchOnHistory = history => launchOnTab('History', {history});
 
 const createItemAt = (word, localTime) =>
   createHistoryItem(word, {lookedUpAt: new Date(localTime).toISOString()});

@@ -37,8 +37,16 @@ describe('with a slow read', () => {
     expect(screen.queryAllByText(/./)).toEqual([]);
   });
 
-  it('never shows the tutorial or the light theme', async () => {
+  it('sets no root before the tabs', async () => {
     const setRoot = jest.spyOn(Navigation, 'setRoot');
+
+    await advanceTime(8000);
+
+    expect(setRoot).toHaveBeenCalledTimes(1);
+    expect(queryButton('Scan')).toBeOnTheScreen();
+  });
+
+  it('never applies the light theme', async () => {
     const setDefaultOptions = jest
       .spyOn(Navigation, 'setDefaultOptions')
       .mockImplementation();
@@ -51,8 +59,6 @@ describe('with a slow read', () => {
     expect(new Set(backgroundColors)).toEqual(
       new Set([PALETTES.dark.background]),
     );
-    expect(setRoot).toHaveBeenCalledTimes(1);
-    expect(queryButton('Scan')).toBeOnTheScreen();
   });
 });
 
@@ -62,10 +68,13 @@ describe('with a failed read', () => {
     return launchApp({vocabulary: [createVocabItem('fox')]});
   });
 
-  it('shows an error screen and overwrites nothing', async () => {
+  it('shows an error screen', () => {
+    expect(getTitle()).toBe('Couldn’t open your words');
+  });
+
+  it('overwrites nothing on background', async () => {
     await sendNativeEvent(appState.enterBackground);
 
-    expect(getTitle()).toBe('Couldn’t open your words');
     expect(readStoredVocabulary()).toEqual([createVocabItem('fox')]);
   });
 
@@ -151,15 +160,23 @@ describe('after a lookup', () => {
     expect(getRowWords()).toEqual(['fox']);
   });
 
-  it('reports a failed write, and retries it in the background', async () => {
+  it('reports a failed write', async () => {
     asyncStorage.isWriteFailing = true;
+
     await pressButton('Star fox');
+
     expect(getToasts()).toEqual([
       'Couldn’t save your latest changes. Free up some space and we’ll try again.',
     ]);
+  });
+
+  it('retries a failed write on background', async () => {
+    asyncStorage.isWriteFailing = true;
+    await pressButton('Star fox');
 
     asyncStorage.isWriteFailing = false;
     await sendNativeEvent(appState.enterBackground);
+
     expect(readStoredVocabulary()).toMatchObject([{headword: 'fox'}]);
   });
 

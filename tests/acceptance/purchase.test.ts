@@ -1,5 +1,5 @@
 import storeBillingModule, {storeBilling} from '../mocks/storeBillingModule';
-import {launchApp, startProcess} from './driver/app';
+import {launchApp, launchOnTab, startProcess} from './driver/app';
 import {advanceTime} from './driver/clock';
 import {
   getToasts,
@@ -15,10 +15,7 @@ import {readStoredSlice} from './driver/storage';
 const UNREACHABLE_TOAST = 'Couldn’t reach the store. Check your connection.';
 const STORE_DELAY_MS = 3000;
 
-const launchOnSettings = async () => {
-  await launchApp();
-  await openTab('Settings');
-};
+const launchOnSettings = () => launchOnTab('Settings');
 
 const relaunchOnSettings = async () => {
   await startProcess();
@@ -123,8 +120,11 @@ describe('a pending purchase', () => {
     await pressButton('Remove Ads');
   });
 
-  it('grants nothing and leaves its row enabled', () => {
+  it('leaves its row enabled', () => {
     expect(queryButton('Waiting for approval')).toBeEnabled();
+  });
+
+  it('does not remove ads', () => {
     expect(readStoredSlice('settings').adsRemoved).toBe(false);
   });
 

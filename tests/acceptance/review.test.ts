@@ -1,6 +1,6 @@
 import {tts} from '../mocks/tts';
 import {createSchedule, createVocabItem} from '../support/storeItems';
-import {launchApp, presentAd, startProcess} from './driver/app';
+import {launchOnTab, presentAd, startProcess} from './driver/app';
 import {advanceTime} from './driver/clock';
 import {
   getTitle,
@@ -12,10 +12,8 @@ import {
 } from './driver/screen';
 import {readStoredHistory, readStoredSlice} from './driver/storage';
 
-const launchOnVocabulary = async vocabulary => {
-  await launchApp({vocabulary, settings: {lookupsSinceAd: 5}});
-  await openTab('Vocabulary');
-};
+const launchOnVocabulary = vocabulary =>
+  launchOnTab('Vocabulary', {vocabulary, settings: {lookupsSinceAd: 5}});
 
 const answerCard = async answer => {
   await pressButton('Show meaning');
@@ -128,7 +126,7 @@ describe('a round of one word', () => {
     expect(queryButton('Review 1 word')).toBeOnTheScreen();
   });
 
-  it('writes no history and counts toward no ad', async () => {
+  it('does not count as a lookup', async () => {
     await answerCard('Got it');
     await pressButton('Done');
 

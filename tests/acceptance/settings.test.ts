@@ -7,7 +7,7 @@ import {getVisibleViewOptions} from '../mocks/navigation';
 import {tts} from '../mocks/tts';
 import {describeOnPlatform} from '../setup/describeOnPlatform';
 import {createHistoryItem, createVocabItem} from '../support/storeItems';
-import {launchApp, startProcess} from './driver/app';
+import {launchOnTab, startProcess} from './driver/app';
 import {getViewColors} from './driver/colors';
 import {lookUpWord} from './driver/scanner';
 import {
@@ -36,13 +36,12 @@ const lookUpAndStarWord = async word => {
   await pressButton(`Star ${word}`);
 };
 
-beforeEach(async () => {
-  await launchApp({
+beforeEach(() =>
+  launchOnTab('Settings', {
     history: [createHistoryItem('fox')],
     vocabulary: [createVocabItem('fox')],
-  });
-  await openTab('Settings');
-});
+  }),
+);
 
 describe('theme', () => {
   it('follows the phone live when set to System', async () => {

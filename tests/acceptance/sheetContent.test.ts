@@ -86,8 +86,11 @@ describe('entry', () => {
 describe('a match by word parts', () => {
   beforeEach(() => lookUpWord('unelected'));
 
-  it('names the parts and has no star', () => {
+  it('names the parts', () => {
     expect(queryText('Made of un- + elected')).toBeOnTheScreen();
+  });
+
+  it('has no star', () => {
     expect(queryButton(/^Star/)).toBeNull();
   });
 

@@ -1,13 +1,12 @@
 import {pager} from '../mocks/pagerView';
 import {permissions} from '../mocks/permissions';
 import {camera} from '../mocks/visionCamera';
-import {launchApp, startProcess} from './driver/app';
+import {launchOnTab, startProcess} from './driver/app';
 import {advanceTime} from './driver/clock';
 import {getChipWords} from './driver/scanner';
 import {
   getHeadings,
   getTitle,
-  openTab,
   pressButton,
   queryButton,
   queryLabel,
@@ -107,8 +106,7 @@ describe('on first launch', () => {
 
 describe('on replay', () => {
   beforeEach(async () => {
-    await launchApp();
-    await openTab('Settings');
+    await launchOnTab('Settings');
     await pressButton('Replay tutorial');
   });
 

@@ -3,7 +3,7 @@ import {
   createSchedule,
   createVocabItem,
 } from '../support/storeItems';
-import {launchApp} from './driver/app';
+import {launchOnTab} from './driver/app';
 import {advanceTime} from './driver/clock';
 import {
   getRowWords,
@@ -30,13 +30,12 @@ const VOCABULARY = [
   createVocabItem('apple', {addedAt: '2026-06-01T09:00:00.000Z'}),
 ];
 
-beforeEach(async () => {
-  await launchApp({
+beforeEach(() =>
+  launchOnTab('Vocabulary', {
     vocabulary: VOCABULARY,
     history: [createHistoryItem('lantern')],
-  });
-  await openTab('Vocabulary');
-});
+  }),
+);
 
 it('offers Undo for 5 s', async () => {
   await swipeRow('fox');

@@ -1,7 +1,7 @@
 import {shareSheet} from '../mocks/share';
 import {tts} from '../mocks/tts';
 import {createVocabItem} from '../support/storeItems';
-import {launchApp} from './driver/app';
+import {launchOnTab} from './driver/app';
 import {
   getRowTexts,
   getRowWords,
@@ -21,10 +21,8 @@ import {
 import {closeSheet} from './driver/sheet';
 import {readStoredHistory, readStoredVocabulary} from './driver/storage';
 
-const launchOnVocabulary = async vocabulary => {
-  await launchApp({vocabulary});
-  await openTab('Vocabulary');
-};
+const launchOnVocabulary = vocabulary =>
+  launchOnTab('Vocabulary', {vocabulary});
 
 it('shows the empty state', async () => {
   await launchOnVocabulary([]);
@@ -32,9 +30,14 @@ it('shows the empty state', async () => {
   expect(queryText('Star a word to start your list.')).toBeOnTheScreen();
 });
 
-it('shows and removes a saved headword that the dictionary lacks', async () => {
+it('shows a saved headword that the dictionary lacks', async () => {
   await launchOnVocabulary([createVocabItem('zzqx')]);
+
   expect(getRowTexts()).toEqual([['zzqx', 'No entry']]);
+});
+
+it('removes a saved headword that the dictionary lacks', async () => {
+  await launchOnVocabulary([createVocabItem('zzqx')]);
 
   await swipeRow('zzqx');
   expect(readStoredVocabulary()).toEqual([]);

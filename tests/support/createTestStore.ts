@@ -19,12 +19,10 @@ const createMemoryServices = storage => ({
     dismissModal: jest.fn(async () => {}),
   },
   cameraPermission: {
-    checkStatus: jest.fn(async () => 'granted'),
     requestAccess: jest.fn(async () => 'granted'),
   },
   textRecognizer: {recognizeText: jest.fn(async () => [])},
   speech: {
-    hasVoice: jest.fn(async () => true),
     speakText: jest.fn(async () => {}),
     stopSpeaking: jest.fn(),
   },

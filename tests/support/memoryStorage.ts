@@ -2,6 +2,8 @@ import {Buffer} from 'node:buffer';
 
 const MAX_READ_BYTES = 2 * 1024 * 1024;
 
+export const acceptAllKeys = async () => {};
+
 /** A `KeyValueStorage` with Android's limits: values are UTF-8, and a read over 2 MB rejects. */
 export const createMemoryStorage = (initialValues = {}) => {
   const storage = {
@@ -9,8 +11,8 @@ export const createMemoryStorage = (initialValues = {}) => {
     /** A copy of `values` after each write or removal. */
     snapshots: [],
     /** Tests replace these two hooks to delay or reject an operation. */
-    beforeRead: async _key => {},
-    beforeWrite: async _key => {},
+    beforeRead: acceptAllKeys,
+    beforeWrite: acceptAllKeys,
 
     getItem: async key => {
       const value = storage.values[key] ?? null;
@@ -57,5 +59,3 @@ export const rejectKeys = keyPattern => async key => {
     throw new Error(`Simulated I/O error for key "${key}"`);
   }
 };
-
-export const acceptAllKeys = async () => {};

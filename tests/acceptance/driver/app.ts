@@ -4,7 +4,7 @@ import {FakeAdProvider} from '../../../dev/FakeAdProvider';
 import {createNativeServices} from '../../../native/createNativeServices';
 import {DEFAULT_SETTINGS} from '../../../store/settings';
 import {runEntryPoint} from '../../mocks/navigation';
-import {waitForIdle} from './screen';
+import {openTab, waitForIdle} from './screen';
 import {writeStoredSlice} from './storage';
 
 /** Called once for each interstitial. */
@@ -35,4 +35,10 @@ export const launchApp = ({settings, history = [], vocabulary = []} = {}) => {
   writeStoredSlice('history', {items: history});
   writeStoredSlice('vocabulary', {items: vocabulary});
   return startProcess();
+};
+
+/** `storedData` has the form of `launchApp`'s parameter. */
+export const launchOnTab = async (tabName, storedData) => {
+  await launchApp(storedData);
+  await openTab(tabName);
 };

@@ -13,11 +13,10 @@ export const writeStoredSlice = (sliceName, state) =>
 export const readStoredSlice = sliceName =>
   parseEnvelope(asyncStorage.values.get(`wordloupe:${sliceName}`));
 
-export const readStoredVocabulary = () =>
-  readStoredSlice('vocabulary').items ?? [];
+export const readStoredVocabulary = () => readStoredSlice('vocabulary').items;
 
 /** Waits for the delayed write. */
 export const readStoredHistory = async () => {
   await advanceTime(MAX_HISTORY_WRITE_DELAY_MS);
-  return readStoredSlice('history').items ?? [];
+  return readStoredSlice('history').items;
 };
