@@ -30,14 +30,14 @@ export const syncSystemAppearance = (
   store: AppStore,
   {navigator, systemAppearance}: Services,
 ): void => {
-  const readSystemColorScheme = () => {
+  const updateSystemColorScheme = () => {
     const isDark = Appearance.getColorScheme() === 'dark';
     store.dispatch(
       updateDevice({systemColorScheme: isDark ? 'dark' : 'light'}),
     );
   };
-  readSystemColorScheme();
-  Appearance.addChangeListener(readSystemColorScheme);
+  updateSystemColorScheme();
+  Appearance.addChangeListener(updateSystemColorScheme);
 
   observeStore(
     store,

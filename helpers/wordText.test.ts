@@ -14,7 +14,7 @@ it('names the headword of an inflected form', () => {
   expect(formatWordSummary('elects', SUMMARY)).toBe('elect · choose by a vote');
 });
 
-it('shows only the parts of a looser match', () => {
+it('shows only the parts of a derived word', () => {
   const parts = [
     {text: 'un-', headword: 'un-'},
     {text: 'elected', headword: 'elect'},

@@ -3,7 +3,7 @@ import type {WordPart, WordSummary} from '../dictionary/types';
 export const formatWordParts = (parts: WordPart[]): string =>
   parts.map(part => part.text).join(' + ');
 
-/** One line for a list row. A looser match shows only its parts, as its meaning may differ. */
+/** One line for a list row. A match by parts omits `firstSense`, which defines only one part. */
 export const formatWordSummary = (
   word: string,
   {headword, firstSense, parts}: WordSummary,

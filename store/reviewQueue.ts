@@ -13,7 +13,7 @@ export const filterDueItems = (
   return items.filter(({review}) => !review || review.dueAt <= timestamp);
 };
 
-/** The due items, longest overdue first. */
+/** Up to `MAX_ROUND_SIZE` due items, longest overdue first. */
 export const createReviewRound = (
   items: readonly VocabItem[],
   now: Date,

@@ -18,6 +18,8 @@ import {Icon, type IconGlyph} from '../Icon';
 import {tabMessages} from '../messages';
 import {ThemedText} from '../ThemedText';
 
+const MAX_LABEL_FONT_SCALE = 1.1;
+
 const TAB_GLYPHS: Record<TabName, IconGlyph> = {
   Scanner: 'scan',
   Vocabulary: 'star',
@@ -58,7 +60,7 @@ export const FloatingTabBar: FC<Props> = ({selectedTab}) => {
               variant="tabLabel"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.1}>
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
               {formatMessage(tabMessages[name])}
             </ThemedText>
           </Touchable>

@@ -8,7 +8,7 @@ interface Props extends PropsWithChildren {
   subtitle?: string;
 }
 
-/** `children` is the action beside the title. */
+/** `children` is the control beside the title. */
 export const ScreenHeader: FC<Props> = ({title, subtitle, children}) => (
   <View style={styles.header}>
     <View style={styles.titles}>

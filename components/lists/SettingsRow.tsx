@@ -9,7 +9,7 @@ import {Touchable} from '../controls/Touchable';
 import {Icon, type IconGlyph} from '../Icon';
 import {ThemedText} from '../ThemedText';
 
-// A value that would leave the texts less than this wraps onto its own line.
+// `children` wraps onto its own line if the label column would be narrower than this.
 const MIN_TEXT_WIDTH = 100;
 
 interface Props

@@ -8,6 +8,9 @@ import {useAnnouncement} from '../../helpers/useAnnouncement';
 import {ThemedText} from '../ThemedText';
 import {messages} from './messages';
 
+// Clears the 48 pt speaker button and the arrow.
+const ANCHOR_OFFSET = 58;
+
 export type TooltipPlacement = 'left' | 'above';
 
 interface Props {
@@ -43,8 +46,8 @@ const createStyles = (colors: ColorTokens) =>
       width: 168,
       pointerEvents: 'none',
     },
-    left: {right: 58, flexDirection: 'row'},
-    above: {bottom: 58},
+    left: {right: ANCHOR_OFFSET, flexDirection: 'row'},
+    above: {bottom: ANCHOR_OFFSET},
     bubble: {
       width: '100%',
       paddingVertical: 8,

@@ -3,10 +3,11 @@ import type {KeyValueStorage} from '../../services/Services';
 
 // Android cannot read a value over about 2 MB, and a UTF-16 unit takes up to 3 bytes in UTF-8.
 const MAX_CHUNK_LENGTH = 500_000;
-const INDEX_PATTERN = /^chunks:([\da-f-]+):(\d{1,4})$/;
+// A chunked value's own key holds "chunks:<writeId>:<chunkCount>".
+const CHUNK_INDEX_PATTERN = /^chunks:([\da-f-]+):(\d{1,4})$/;
 const HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]/;
 
-export interface ChunkedValue {
+interface ChunkedValue {
   text: string;
   /** False when a chunk is missing from `text`. */
   isComplete: boolean;
@@ -51,7 +52,7 @@ const writeChunks = async (
 
 /** Returns no keys when `value` is stored inline. */
 const parseChunkIndex = (key: string, value: string | null) => {
-  const match = value?.match(INDEX_PATTERN);
+  const match = value?.match(CHUNK_INDEX_PATTERN);
   return match ? createChunkKeys(key, match[1], Number(match[2])) : [];
 };
 

@@ -18,7 +18,7 @@ import {
   isVocabItem,
 } from './typeGuards';
 
-export interface ParsedSlice<State> {
+interface ParsedSlice<State> {
   /** Every valid part of the stored state, with defaults for the rest. */
   state: State;
   isCorrupt: boolean;

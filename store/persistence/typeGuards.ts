@@ -3,7 +3,11 @@ import type {Purchase} from '../purchase';
 import type {ReviewSchedule} from '../reviewSchedule';
 import type {VocabItem} from '../vocabulary';
 
+// The values of ts-fsrs's `State`: New, Learning, Review and Relearning.
 const FSRS_STATES = [0, 1, 2, 3];
+const MIN_STABILITY = 0.001;
+const MIN_DIFFICULTY = 1;
+const MAX_DIFFICULTY = 10;
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
@@ -34,8 +38,8 @@ const isReviewSchedule = (value: unknown): value is ReviewSchedule =>
   isObject(value) &&
   isTimestamp(value.dueAt) &&
   isTimestamp(value.reviewedAt) &&
-  isNumberInRange(value.stability, 0.001) &&
-  isNumberInRange(value.difficulty, 1, 10) &&
+  isNumberInRange(value.stability, MIN_STABILITY) &&
+  isNumberInRange(value.difficulty, MIN_DIFFICULTY, MAX_DIFFICULTY) &&
   isNumberInRange(value.reviewCount, 0) &&
   isNumberInRange(value.lapseCount, 0) &&
   isOneOf(value.state, FSRS_STATES);

@@ -7,7 +7,7 @@ import {selectSettings, updateSettings} from '../settings';
 
 const AD_PROVIDER_TIMEOUT_MS = 2000;
 
-/** Also true for a scan or a modal that has already ended. */
+/** Compares `modals` by identity, so a modal that opened and closed again also counts. */
 const hasUserStartedTask = (before: RootState, after: RootState) =>
   selectLatestScanId(before) !== selectLatestScanId(after) ||
   selectModals(before) !== selectModals(after);

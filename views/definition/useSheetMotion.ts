@@ -16,7 +16,7 @@ const SPRING_CONFIG = {
   damping: 38,
   overshootClamping: true,
 };
-const CLOSE_THRESHOLD = 0.3;
+const CLOSE_HEIGHT_FRACTION = 0.3;
 const VELOCITY_PROJECTION_SECONDS = 0.15;
 
 export const useSheetMotion = (isClosing: boolean, onClose: () => void) => {
@@ -42,7 +42,7 @@ export const useSheetMotion = (isClosing: boolean, onClose: () => void) => {
     .onEnd(({translationY, velocityY}) => {
       const projectedOffset =
         translationY + velocityY * VELOCITY_PROJECTION_SECONDS;
-      if (projectedOffset > sheetHeight.get() * CLOSE_THRESHOLD) {
+      if (projectedOffset > sheetHeight.get() * CLOSE_HEIGHT_FRACTION) {
         scheduleOnRN(onClose);
       } else {
         hiddenFraction.set(withSpring(0, SPRING_CONFIG));

@@ -1,7 +1,7 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import type {HistoryItem} from '../../store/history';
 
-export interface DayBoundaries {
+interface DayBoundaries {
   isFirstOfDay: boolean;
   isLastOfDay: boolean;
 }

@@ -17,7 +17,7 @@ export const Review: FC = () => {
     <Screen>
       <ReviewHeader
         answeredCount={answers.length}
-        total={roundItems.length}
+        cardCount={roundItems.length}
         onClose={closeReview}
       />
       {item ? (

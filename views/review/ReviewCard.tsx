@@ -19,12 +19,12 @@ import {useServices} from '../../services/ServicesContext';
 import type {ReviewAnswer} from '../../store/reviewSchedule';
 import {findSavedEntry} from '../../store/savedEntry';
 import type {VocabItem} from '../../store/vocabulary';
-import {Meaning} from './Meaning';
+import {MainSenses} from './MainSenses';
 import {messages} from './messages';
 import {ReviewActions} from './ReviewActions';
 
 const CARD_PADDING = 24;
-const SHORT_SCREEN_HEIGHT = 568;
+const MIN_SCREEN_HEIGHT = 568;
 
 interface Props {
   item: VocabItem;
@@ -36,17 +36,17 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
   const {dictionary} = useServices();
   const styles = useThemedStyles(createStyles);
   const paddingBottom = useBottomInset();
-  // A fixed offset, unlike centering, keeps the word still when the meaning appears.
+  // A fixed offset, unlike centering, keeps the word still when the senses appear.
   const paddingTop =
     CARD_PADDING +
-    Math.max(0, useWindowDimensions().height - SHORT_SCREEN_HEIGHT) / 3;
+    Math.max(0, useWindowDimensions().height - MIN_SCREEN_HEIGHT) / 3;
   const scrollViewRef = useRef<ScrollView>(null);
   const [isRevealed, setIsRevealed] = useState(false);
   const entry = useMemo(
     () => findSavedEntry(item, dictionary),
     [item, dictionary],
   );
-  const revealMeaning = () => setIsRevealed(true);
+  const revealSenses = () => setIsRevealed(true);
 
   return (
     <View style={[styles.container, {paddingBottom}]}>
@@ -61,7 +61,7 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
         <Pressable
           accessible={false}
           style={[styles.content, {paddingTop}]}
-          onPress={revealMeaning}>
+          onPress={revealSenses}>
           <View style={styles.word}>
             <Headword
               text={item.headword}
@@ -78,9 +78,9 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
           {item.note !== null && (
             <NoteText note={item.note} headword={item.headword} isCentered />
           )}
-          <View style={styles.answer}>
+          <View style={styles.senses}>
             {isRevealed ? (
-              <Meaning entry={entry} />
+              <MainSenses entry={entry} />
             ) : (
               <ThemedText variant="body" color="textSecondary" isCentered>
                 {formatMessage(messages.prompt)}
@@ -92,7 +92,7 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
       <View style={styles.actions}>
         <ReviewActions
           isRevealed={isRevealed}
-          onReveal={revealMeaning}
+          onReveal={revealSenses}
           onAnswer={onAnswer}
         />
       </View>
@@ -111,7 +111,7 @@ const createStyles = (colors: ColorTokens) =>
       padding: CARD_PADDING,
     },
     word: {alignItems: 'center'},
-    answer: {
+    senses: {
       marginTop: 8,
       paddingTop: 26,
       borderTopWidth: 1,

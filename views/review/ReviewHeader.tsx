@@ -8,19 +8,23 @@ import {ProgressBar} from './ProgressBar';
 
 interface Props {
   answeredCount: number;
-  total: number;
+  cardCount: number;
   onClose(): void;
 }
 
-export const ReviewHeader: FC<Props> = ({answeredCount, total, onClose}) => {
+export const ReviewHeader: FC<Props> = ({
+  answeredCount,
+  cardCount,
+  onClose,
+}) => {
   const {formatMessage} = useIntl();
-  const position = Math.min(answeredCount + 1, total);
+  const position = Math.min(answeredCount + 1, cardCount);
   return (
     <View style={styles.header}>
       <CloseButton onPress={onClose} />
-      <ProgressBar fraction={position / total} />
+      <ProgressBar fraction={position / cardCount} />
       <ThemedText variant="label" color="textSecondary" style={styles.counter}>
-        {formatMessage(messages.progress, {position, total})}
+        {formatMessage(messages.progress, {position, total: cardCount})}
       </ThemedText>
     </View>
   );

@@ -10,7 +10,7 @@ import type {Size} from '../../recognition/types';
 
 const SIDE_MARGIN = 20;
 const MAX_DEMO_HEIGHT_FRACTION = 0.5;
-// The skip button, the texts and the footer.
+// The combined height of the skip button, the title, the description and the footer.
 const RESERVED_HEIGHT = 310;
 
 export interface DemoProps {

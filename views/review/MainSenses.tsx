@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** The first sense of each of the entry's main parts of speech. */
-export const Meaning: FC<Props> = ({entry}) => {
+export const MainSenses: FC<Props> = ({entry}) => {
   const noEntryText = useIntl().formatMessage(commonMessages.noEntry);
   useAnnouncement(entry?.senses[0].definition ?? noEntryText);
 
