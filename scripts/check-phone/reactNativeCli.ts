@@ -7,8 +7,5 @@ export const runReactNativeCli = (args: string[]): string =>
   execFileSync(
     process.execPath,
     ['node_modules/react-native/cli.js', ...args],
-    {
-      encoding: 'utf8',
-      stdio: 'pipe',
-    },
+    {encoding: 'utf8', stdio: 'pipe'},
   );
