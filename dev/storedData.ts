@@ -1,10 +1,8 @@
 import type {KeyValueStorage} from '../services/Services';
+import {MIN_LOOKUPS_BETWEEN_ADS} from '../store/adPolicy';
+import {KEY_PREFIX} from '../store/persistence/createSliceStorage';
 import {parseEnvelope, serializeEnvelope} from '../store/persistence/envelope';
 import {DEFAULT_SETTINGS, type Settings} from '../store/settings';
-
-const KEY_PREFIX = 'wordloupe:';
-// The threshold of `lookupsSinceAd` in store/adPolicy.ts.
-const DUE_LOOKUP_COUNT = 5;
 
 export const writeSlice = (
   storage: KeyValueStorage,
@@ -28,7 +26,7 @@ export const skipTutorial = (storage: KeyValueStorage) =>
 export const makeAdDue = (storage: KeyValueStorage) =>
   updateStoredSettings(storage, {
     tutorialDone: true,
-    lookupsSinceAd: DUE_LOOKUP_COUNT,
+    lookupsSinceAd: MIN_LOOKUPS_BETWEEN_ADS,
     lastAdAt: null,
   });
 

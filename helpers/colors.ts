@@ -1,4 +1,4 @@
-import type {ColorScheme} from '../store/device';
+import type {ColorScheme} from '../services/ColorScheme';
 
 const LIGHT_PALETTE = {
   background: '#F6F4EE',

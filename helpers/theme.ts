@@ -1,5 +1,5 @@
 import {createContext, useContext, useMemo} from 'react';
-import type {ColorScheme} from '../store/device';
+import type {ColorScheme} from '../services/ColorScheme';
 import {PALETTES, type ColorTokens} from './colors';
 
 /** A subtree can override the app's scheme, as the controls over the camera do. */

@@ -1,18 +1,23 @@
 import {tokenizeText} from './tokenizeText';
 import type {Sentence, TextSpan} from './types';
 
-const formatExcerpt = (text: string, {start, end}: TextSpan): string =>
-  (start > 0 ? '…' : '') +
-  text.slice(start, end) +
-  (end < text.length ? '…' : '');
+const ELLIPSIS = '…';
 
-/** Cuts the sentence around its word, at word boundaries, to `maxLength` UTF-16 units. */
+const formatExcerpt = (text: string, {start, end}: TextSpan): string =>
+  (start > 0 ? ELLIPSIS : '') +
+  text.slice(start, end) +
+  (end < text.length ? ELLIPSIS : '');
+
+/**
+ * Cuts the sentence around its word, at word boundaries, to `maxLength` UTF-16 units.
+ * `maxLength` must hold the word and two ellipses.
+ */
 export const truncateSentence = (
   {text, wordSpan}: Sentence,
   maxLength: number,
-): string => {
+): Sentence => {
   if (text.length <= maxLength) {
-    return text;
+    return {text, wordSpan};
   }
   const tokens = tokenizeText(text);
   // The outermost boundaries are those of `text`, to include its quotes and punctuation.
@@ -35,7 +40,9 @@ export const truncateSentence = (
       end = ends[index];
     }
   }
-  return fitsMaxLength({start, end})
-    ? formatExcerpt(text, {start, end})
-    : text.slice(start, end).slice(0, maxLength);
+  const offset = start > 0 ? ELLIPSIS.length - start : 0;
+  return {
+    text: formatExcerpt(text, {start, end}),
+    wordSpan: {start: wordSpan.start + offset, end: wordSpan.end + offset},
+  };
 };

@@ -1,4 +1,5 @@
 import type {ComponentType} from 'react';
+import type {ColorScheme} from './ColorScheme';
 
 export const TAB_NAMES = [
   'Scanner',
@@ -19,7 +20,7 @@ export type ViewName = TabName | ModalName | 'StorageError';
 
 export interface SystemBarStyle {
   /** The color scheme of the content under the status bar. */
-  contentScheme: 'light' | 'dark';
+  contentScheme: ColorScheme;
   /** A #RRGGBB color, drawn behind an opaque view until its first render. */
   backgroundColor: string;
 }

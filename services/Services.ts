@@ -5,6 +5,7 @@ import type {AdProvider} from './AdProvider';
 import type {BillingProvider} from './BillingProvider';
 import type {CameraViewProps, CapturedImage} from './Camera';
 import type {CameraPermission} from './CameraPermission';
+import type {ColorScheme} from './ColorScheme';
 import type {Navigator} from './Navigator';
 
 export interface KeyValueStorage {
@@ -43,7 +44,7 @@ export interface FileSharing {
   shareTextFile(file: TextFile): Promise<void>;
 }
 
-export type ThemeSetting = 'system' | 'light' | 'dark';
+export type ThemeSetting = 'system' | ColorScheme;
 
 export interface SystemAppearance {
   /** Sets the color scheme of system-drawn UI, such as the keyboard and the share sheet. */
@@ -52,7 +53,7 @@ export interface SystemAppearance {
 
 /** The view is childless and fills its parent. */
 export interface BlurViewProps {
-  colorScheme: 'light' | 'dark';
+  colorScheme: ColorScheme;
 }
 
 /** The view fills its parent, and scrolls to `pageIndex` when that prop changes. */

@@ -1,8 +1,5 @@
-import {
-  selectCameraPermission,
-  selectSystemColorScheme,
-  type ColorScheme,
-} from './device';
+import type {ColorScheme} from '../services/ColorScheme';
+import {selectCameraPermission, selectSystemColorScheme} from './device';
 import {selectTopOpaqueView, selectTopView} from './navigation';
 import type {RootState} from './rootState';
 import {selectCameraFailure} from './scanner';

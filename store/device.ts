@@ -1,7 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PermissionStatus} from '../services/CameraPermission';
-
-export type ColorScheme = 'light' | 'dark';
+import type {ColorScheme} from '../services/ColorScheme';
 
 interface DeviceState {
   /** True for the whole run of the app that began with `tutorialDone` false. */

@@ -1,5 +1,6 @@
 import {formatISO} from 'date-fns/formatISO';
 import Papa from 'papaparse';
+import {getWordClass} from '../dictionary/getWordClass';
 import type {Dictionary} from '../dictionary/types';
 import {findSavedSense} from './savedEntry';
 import type {VocabItem} from './vocabulary';
@@ -28,7 +29,7 @@ export const formatVocabularyCsv = (
     const sense = findSavedSense(item, dictionary);
     return [
       item.headword,
-      sense?.wordClass ?? sense?.pos,
+      sense && getWordClass(sense),
       sense?.definition,
       sense?.examples[0],
       item.note,

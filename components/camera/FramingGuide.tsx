@@ -4,8 +4,10 @@ import Svg, {Defs, LinearGradient, Path, Stop} from 'react-native-svg';
 import {useColorTokens} from '../../helpers/theme';
 import type {Rect, Size} from '../../recognition/types';
 
-const CORNER_RADIUS = 20;
+const CORNER_RADIUS = 18;
 const BRACKET_LENGTH = 34;
+// The brackets lie on the scrim, because white ones would vanish on white paper.
+const BRACKET_OUTSET = 4;
 
 interface Props {
   viewSize: Size;
@@ -13,18 +15,20 @@ interface Props {
   isScanning: boolean;
 }
 
-const createArc = (x: number, y: number) =>
-  `A${CORNER_RADIUS} ${CORNER_RADIUS} 0 0 1 ${x} ${y}`;
-
 /** The four corners as SVG path data, clockwise, each starting with a bare coordinate pair. */
-const createCornerPaths = ({x: left, y: top, width, height}: Rect) => {
+const createCornerPaths = (
+  {x: left, y: top, width, height}: Rect,
+  radius: number,
+) => {
   const right = left + width;
   const bottom = top + height;
+  const createArc = (x: number, y: number) =>
+    `A${radius} ${radius} 0 0 1 ${x} ${y}`;
   return [
-    `${left} ${top + BRACKET_LENGTH} V${top + CORNER_RADIUS} ${createArc(left + CORNER_RADIUS, top)} H${left + BRACKET_LENGTH}`,
-    `${right - BRACKET_LENGTH} ${top} H${right - CORNER_RADIUS} ${createArc(right, top + CORNER_RADIUS)} V${top + BRACKET_LENGTH}`,
-    `${right} ${bottom - BRACKET_LENGTH} V${bottom - CORNER_RADIUS} ${createArc(right - CORNER_RADIUS, bottom)} H${right - BRACKET_LENGTH}`,
-    `${left + BRACKET_LENGTH} ${bottom} H${left + CORNER_RADIUS} ${createArc(left, bottom - CORNER_RADIUS)} V${bottom - BRACKET_LENGTH}`,
+    `${left} ${top + BRACKET_LENGTH} V${top + radius} ${createArc(left + radius, top)} H${left + BRACKET_LENGTH}`,
+    `${right - BRACKET_LENGTH} ${top} H${right - radius} ${createArc(right, top + radius)} V${top + BRACKET_LENGTH}`,
+    `${right} ${bottom - BRACKET_LENGTH} V${bottom - radius} ${createArc(right - radius, bottom)} H${right - BRACKET_LENGTH}`,
+    `${left + BRACKET_LENGTH} ${bottom} H${left + radius} ${createArc(left, bottom - radius)} V${bottom - BRACKET_LENGTH}`,
   ];
 };
 
@@ -32,7 +36,16 @@ const createCornerPaths = ({x: left, y: top, width, height}: Rect) => {
 export const FramingGuide = memo<Props>(({viewSize, guideRect, isScanning}) => {
   const colors = useColorTokens();
   const gradientId = useId();
-  const cornerPaths = createCornerPaths(guideRect);
+  const cornerPaths = createCornerPaths(guideRect, CORNER_RADIUS);
+  const bracketPaths = createCornerPaths(
+    {
+      x: guideRect.x - BRACKET_OUTSET,
+      y: guideRect.y - BRACKET_OUTSET,
+      width: guideRect.width + 2 * BRACKET_OUTSET,
+      height: guideRect.height + 2 * BRACKET_OUTSET,
+    },
+    CORNER_RADIUS + BRACKET_OUTSET,
+  );
   const viewPath = `M0 0 H${viewSize.width} V${viewSize.height} H0 Z`;
   return (
     <View aria-hidden style={styles.overlay}>
@@ -52,7 +65,7 @@ export const FramingGuide = memo<Props>(({viewSize, guideRect, isScanning}) => {
           fillRule="evenodd"
         />
         <Path
-          d={`M${cornerPaths.join(' M')}`}
+          d={`M${bracketPaths.join(' M')}`}
           fill="none"
           stroke={isScanning ? colors.highlight : colors.thumb}
           strokeWidth={3.5}

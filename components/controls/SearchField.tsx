@@ -10,6 +10,8 @@ import {commonMessages} from '../messages';
 import {ThemedTextInput} from './ThemedTextInput';
 import {Touchable} from './Touchable';
 
+const MAX_QUERY_LENGTH = 100;
+
 interface Props extends Pick<
   TextInputProps,
   'placeholder' | 'autoFocus' | 'onSubmitEditing'
@@ -34,6 +36,7 @@ export const SearchField: FC<Props> = ({
         role="searchbox"
         aria-label={label}
         value={value}
+        maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

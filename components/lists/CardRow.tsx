@@ -36,5 +36,12 @@ const createStyles = (colors: ColorTokens) =>
       borderBottomLeftRadius: RADII.card,
       borderBottomRightRadius: RADII.card,
     },
-    separator: {height: 1, marginLeft: 18, backgroundColor: colors.separator},
+    separator: {
+      position: 'absolute',
+      right: 0,
+      bottom: 0,
+      height: 1,
+      left: 18,
+      backgroundColor: colors.separator,
+    },
   });

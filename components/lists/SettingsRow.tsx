@@ -15,7 +15,10 @@ const MIN_TEXT_WIDTH = 100;
 interface Props
   extends
     PropsWithChildren,
-    Pick<PressableProps, 'disabled' | 'aria-expanded'> {
+    Pick<
+      PressableProps,
+      'role' | 'disabled' | 'aria-checked' | 'aria-expanded'
+    > {
   label: string;
   description?: string;
   glyph?: IconGlyph;

@@ -40,6 +40,7 @@ export const WordRow: FC<WordRowProps> = ({
         <View style={styles.titleLine}>
           <ThemedText
             variant="rowTitle"
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.word}>
             {word}

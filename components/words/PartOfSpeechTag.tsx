@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
+import {getWordClass} from '../../dictionary/getWordClass';
 import type {Sense} from '../../dictionary/types';
 import {applyOpacity, TAG_BACKGROUND_OPACITY} from '../../helpers/colors';
 import {useColorTokens} from '../../helpers/theme';
@@ -11,14 +12,17 @@ interface Props {
   sense: Sense;
 }
 
-export const PartOfSpeechTag: FC<Props> = ({sense: {pos, wordClass}}) => {
+export const PartOfSpeechTag: FC<Props> = ({sense}) => {
   const {formatMessage} = useIntl();
   const colors = useColorTokens();
-  const backgroundColor = applyOpacity(colors[pos], TAG_BACKGROUND_OPACITY);
+  const backgroundColor = applyOpacity(
+    colors[sense.pos],
+    TAG_BACKGROUND_OPACITY,
+  );
   return (
     <View style={[styles.tag, {backgroundColor}]}>
-      <ThemedText role="heading" variant="label" color={pos}>
-        {formatMessage(wordClassMessages[wordClass ?? pos])}
+      <ThemedText role="heading" variant="label" color={sense.pos}>
+        {formatMessage(wordClassMessages[getWordClass(sense)])}
       </ThemedText>
     </View>
   );

@@ -4,6 +4,8 @@ import {readChunkedValue, writeChunkedValue} from './chunkedValue';
 import {parseEnvelope, serializeEnvelope} from './envelope';
 import type {SliceParser} from './parseSlices';
 
+export const KEY_PREFIX = 'wordloupe:';
+
 export interface SliceStorage<State> {
   key: string;
   /** Copies a corrupt value to a backup key. Rejects when the read or that copy fails. */
@@ -20,7 +22,7 @@ export const createSliceStorage = <State extends object>(
   sliceName: string,
   parseSlice: SliceParser<State>,
 ): SliceStorage<State> => {
-  const key = `wordloupe:${sliceName}`;
+  const key = KEY_PREFIX + sliceName;
   let latestState: State | null = null;
   let writtenState: State | null = null;
   let writeQueue = Promise.resolve();

@@ -25,7 +25,7 @@ const createVocabItem = (
   id: createUuid(),
   headword,
   addedAt: new Date().toISOString(),
-  note: sentence && truncateSentence(sentence, MAX_NOTE_LENGTH),
+  note: sentence && truncateSentence(sentence, MAX_NOTE_LENGTH).text,
 });
 
 export const toggleStar =

@@ -3,7 +3,7 @@ import {PALETTES} from '../../helpers/colors';
 import {appearance} from '../mocks/appearance';
 import {backButton} from '../mocks/backHandler';
 import {hapticFeedback} from '../mocks/hapticFeedback';
-import {getVisibleViewOptions} from '../mocks/navigation';
+import {getVisibleView, getVisibleViewOptions} from '../mocks/navigation';
 import {tts} from '../mocks/tts';
 import {describeOnPlatform} from '../setup/describeOnPlatform';
 import {createHistoryItem, createVocabItem} from '../support/storeItems';
@@ -150,7 +150,9 @@ it('keeps the settings after a relaunch', async () => {
   await openTab('Settings');
 
   expect(queryLabel('Theme')).toHaveAccessibilityValue({text: 'Dark'});
-  expect(queryLabel('Haptics')).not.toBeChecked();
+  expect(
+    getVisibleView().getByRole('switch', {name: 'Haptics'}),
+  ).not.toBeChecked();
   expect(queryText('0.7×')).toBeOnTheScreen();
 });
 

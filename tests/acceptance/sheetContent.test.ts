@@ -175,4 +175,10 @@ describe('note', () => {
       {headword: 'lantern', note: 'Chapter 3'},
     ]);
   });
+
+  it('is stored as null when it holds only whitespace', async () => {
+    await typeText('Your note', ' \n ');
+
+    expect(readStoredVocabulary()).toMatchObject([{note: null}]);
+  });
 });

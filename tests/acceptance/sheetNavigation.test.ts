@@ -90,6 +90,19 @@ describe('an open sheet', () => {
     expect(queryButton('Back')).toBeNull();
   });
 
+  it('keeps the senses of the previous word expanded', async () => {
+    const queryShowMoreButtons = () =>
+      screen.queryAllByRole('button', {name: /^Show \d+ more/});
+    for (const button of queryShowMoreButtons()) {
+      await pressElement(button);
+    }
+
+    await pressButton('speedy');
+    await pressButton('Back');
+
+    expect(queryShowMoreButtons()).toEqual([]);
+  });
+
   it('records a related lookup, and nothing for the back arrow', async () => {
     await pressButton('speedy');
     await pressButton('Back');

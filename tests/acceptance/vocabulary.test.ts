@@ -1,3 +1,4 @@
+import {fireEvent} from '@testing-library/react-native';
 import {shareSheet} from '../mocks/share';
 import {tts} from '../mocks/tts';
 import {createVocabItem} from '../support/storeItems';
@@ -16,6 +17,7 @@ import {
   queryButton,
   queryText,
   selectSegment,
+  sendNativeEvent,
   typeText,
 } from './driver/screen';
 import {closeSheet} from './driver/sheet';
@@ -152,6 +154,15 @@ describe('export', () => {
           'lantern,noun,light in a transparent protective case,,"\'=café, at night",2025-03-01',
       },
     ]);
+  });
+
+  it('opens one share sheet on a double tap', async () => {
+    await sendNativeEvent(() => {
+      fireEvent.press(queryButton('Export vocabulary'));
+      fireEvent.press(queryButton('Export vocabulary'));
+    });
+
+    expect(shareSheet.files).toHaveLength(1);
   });
 
   it.each([

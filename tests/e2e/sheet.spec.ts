@@ -14,6 +14,8 @@ const openSheet = async (page: Page, word: string) => {
   await searchWord(page, word);
   const sheet = page.getByRole('dialog');
   await expectFullyOpen(sheet);
+  // Waits until the sheet's double-tap guard accepts input.
+  await sheet.tap({trial: true});
   return sheet;
 };
 
@@ -53,4 +55,28 @@ test('the sheet of a long entry stops at 90% of the screen', async ({page}) => {
   const sheet = await openSheet(page, 'run');
 
   expect((await getBox(sheet)).height).toBeCloseTo(SCREEN_HEIGHT * 0.9, 0);
+});
+
+test('the star does not move when unstarring removes the note', async ({
+  page,
+}) => {
+  const sheet = await openSheet(page, 'eaves');
+  await sheet.getByRole('button', {name: 'Star eaves'}).tap();
+  await sheet.getByText('Your note').tap({trial: true});
+  const starredTop = (await getBox(sheet)).y;
+
+  await sheet.getByRole('button', {name: 'Unstar eaves'}).tap();
+
+  await expect(sheet.getByText('Your note')).toBeHidden();
+  expect((await getBox(sheet)).y).toBe(starredTop);
+});
+
+test('going back restores the scroll position', async ({page}) => {
+  const sheet = await openSheet(page, 'run');
+  const synonym = sheet.getByRole('button', {name: 'operate'});
+
+  await synonym.tap();
+  await sheet.getByRole('button', {name: 'Back', exact: true}).tap();
+
+  await expect(synonym).toBeInViewport();
 });

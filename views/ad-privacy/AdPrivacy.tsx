@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {ScrollView} from 'react-native';
-import {Switch} from '../../components/controls/Switch';
 import type {IconGlyph} from '../../components/Icon';
 import {ModalScreen} from '../../components/layout/ModalScreen';
 import {SettingsRow} from '../../components/lists/SettingsRow';
 import {SettingsSection} from '../../components/lists/SettingsSection';
+import {SwitchRow} from '../../components/lists/SwitchRow';
 import {useContentPadding} from '../../helpers/layout';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings, updateSettings} from '../../store/settings';
@@ -32,7 +32,6 @@ export const AdPrivacy: FC = () => {
   const dispatch = useAppDispatch();
   const contentPadding = useContentPadding();
   const {personalizedAds} = useAppSelector(selectSettings);
-  const switchLabel = formatMessage(messages.personalizedAds);
 
   return (
     <ModalScreen name="AdPrivacy" title={formatMessage(messages.title)}>
@@ -40,15 +39,12 @@ export const AdPrivacy: FC = () => {
         <SettingsSection
           title={formatMessage(messages.choiceTitle)}
           footer={formatMessage(messages.choiceFooter)}>
-          <SettingsRow glyph="user" label={switchLabel}>
-            <Switch
-              label={switchLabel}
-              isOn={personalizedAds}
-              onChange={isOn =>
-                dispatch(updateSettings({personalizedAds: isOn}))
-              }
-            />
-          </SettingsRow>
+          <SwitchRow
+            glyph="user"
+            label={formatMessage(messages.personalizedAds)}
+            isOn={personalizedAds}
+            onChange={isOn => dispatch(updateSettings({personalizedAds: isOn}))}
+          />
         </SettingsSection>
         <SettingsSection title={formatMessage(messages.privateTitle)}>
           <DataRow glyph="camera" category="pictures" />

@@ -22,35 +22,35 @@ import {useSheetMotion} from './useSheetMotion';
 const MIN_TOP_GAP_FRACTION = 0.1;
 
 interface Props extends PropsWithChildren {
+  pageCount: number;
   isClosing: boolean;
   onClose(): void;
 }
 
-export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
+export const BottomSheet: FC<Props> = ({
+  pageCount,
+  isClosing,
+  onClose,
+  children,
+}) => {
   const styles = useThemedStyles(createStyles);
   const paddingTop = Math.max(
     useSafeAreaFrame().height * MIN_TOP_GAP_FRACTION,
     useSafeAreaInsets().top,
   );
-  const {dragGesture, backdropStyle, sheetStyle, measureSheet} = useSheetMotion(
-    isClosing,
-    onClose,
-  );
-  const isGuarded = useDoubleTapGuard();
+  const {createDragGesture, backdropStyle, sheetStyle, measureSheet} =
+    useSheetMotion(isClosing, onClose);
+  const guardStyle = useDoubleTapGuard(isClosing ? 'closing' : pageCount);
 
-  // Runs on opening, for a search field beneath the sheet, and on closing, for the note field.
-  useEffect(() => Keyboard.dismiss(), [isClosing]);
+  // Blurs the search field beneath an opening sheet, and the note field of a page that is left.
+  useEffect(() => Keyboard.dismiss(), [isClosing, pageCount]);
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       // On Android, react-native-navigation already pads the view by the keyboard's height.
       enabled={Platform.OS === 'ios'}
-      style={[
-        styles.container,
-        {paddingTop},
-        (isGuarded || isClosing) && styles.inputBlocked,
-      ]}
+      style={[styles.container, {paddingTop}, guardStyle]}
       onAccessibilityEscape={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
@@ -62,7 +62,9 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
       </Animated.View>
       <Animated.View style={[styles.sheet, sheetStyle]} onLayout={measureSheet}>
         <GlassSurface role="dialog" material="sheet" style={styles.surface}>
-          <SheetDragContext value={dragGesture}>{children}</SheetDragContext>
+          <SheetDragContext value={createDragGesture}>
+            {children}
+          </SheetDragContext>
         </GlassSurface>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -72,7 +74,6 @@ export const BottomSheet: FC<Props> = ({isClosing, onClose, children}) => {
 const createStyles = (colors: ColorTokens) =>
   StyleSheet.create({
     container: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
-    inputBlocked: {pointerEvents: 'box-only'},
     backdrop: {flex: 1, backgroundColor: applyOpacity(colors.scrim, 0.5)},
     sheet: {flexShrink: 1},
     surface: {

@@ -5,18 +5,20 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectIsSheetClosing, selectSheetPages} from '../../store/sheet';
 import {closeSheet} from '../../store/thunks/sheet';
 import {BottomSheet} from './BottomSheet';
-import {LookupPage} from './LookupPage';
+import {PageStack} from './PageStack';
 
 export const Definition: FC = () => {
   const dispatch = useAppDispatch();
   const pages = useAppSelector(selectSheetPages);
   const isClosing = useAppSelector(selectIsSheetClosing);
   const bottomInset = useBottomInset();
-  const page = pages.at(-1);
   return (
     <>
-      <BottomSheet isClosing={isClosing} onClose={() => dispatch(closeSheet())}>
-        {page && <LookupPage key={pages.length} {...page} />}
+      <BottomSheet
+        pageCount={pages.length}
+        isClosing={isClosing}
+        onClose={() => dispatch(closeSheet())}>
+        <PageStack pages={pages} />
       </BottomSheet>
       <ToastHost bottomOffset={bottomInset} />
     </>

@@ -1,5 +1,4 @@
 import {memo} from 'react';
-import {useAnnouncement} from '../../helpers/useAnnouncement';
 import {useServices} from '../../services/ServicesContext';
 import type {SheetPage} from '../../store/sheet';
 import {EntryPage} from './EntryPage';
@@ -11,7 +10,6 @@ export const LookupPage = memo<SheetPage>(page => {
   const {entry, parts, alternateHeadwords, formSenses} = dictionary.lookUpWord(
     page.word,
   );
-  useAnnouncement(page.word);
 
   if (entry === null) {
     return <NotFoundPage {...page} />;

@@ -1,4 +1,4 @@
-import {useContext, useEffect, useRef, type FC} from 'react';
+import {useContext, useEffect, useRef, useState, type FC} from 'react';
 import {useIntl} from 'react-intl';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {ThemedTextInput} from '../../components/controls/ThemedTextInput';
@@ -27,7 +27,7 @@ export const NoteEditor: FC<Props> = ({item, onClose}) => {
   const scrollViewRef = useContext(SheetScrollContext);
   const offsetRef = useRef(0);
   const title = formatMessage(messages.noteTitle);
-  const note = item.note ?? '';
+  const [draft, setDraft] = useState(item.note ?? '');
 
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () =>
@@ -35,6 +35,11 @@ export const NoteEditor: FC<Props> = ({item, onClose}) => {
     );
     return () => subscription.remove();
   }, [scrollViewRef]);
+
+  const saveDraft = (text: string) => {
+    setDraft(text);
+    dispatch(updateVocabItem({id: item.id, note: text.trim() || null}));
+  };
 
   return (
     <View
@@ -46,16 +51,16 @@ export const NoteEditor: FC<Props> = ({item, onClose}) => {
         accessory={
           <ThemedText
             variant="label"
-            color={note.length < MAX_NOTE_LENGTH ? 'accent' : 'danger'}>
+            color={draft.length < MAX_NOTE_LENGTH ? 'accent' : 'danger'}>
             {formatMessage(messages.noteLength, {
-              length: note.length,
+              length: draft.length,
               maxLength: MAX_NOTE_LENGTH,
             })}
           </ThemedText>
         }>
         <ThemedTextInput
           aria-label={title}
-          value={note}
+          value={draft}
           placeholder={formatMessage(messages.notePlaceholder)}
           maxLength={MAX_NOTE_LENGTH}
           autoFocus
@@ -63,11 +68,7 @@ export const NoteEditor: FC<Props> = ({item, onClose}) => {
           enterKeyHint="done"
           submitBehavior="blurAndSubmit"
           style={styles.input}
-          onChangeText={text =>
-            dispatch(
-              updateVocabItem({id: item.id, note: text === '' ? null : text}),
-            )
-          }
+          onChangeText={saveDraft}
           onBlur={onClose}
         />
       </SheetCard>

@@ -1,6 +1,7 @@
 import {
   useContext,
   useRef,
+  useState,
   type FC,
   type PropsWithChildren,
   type ReactNode,
@@ -37,14 +38,16 @@ export const PageLayout: FC<Props> = ({title, subtitle, children}) => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
   const styles = useThemedStyles(createStyles);
-  const dragGesture = useContext(SheetDragContext);
+  const createDragGesture = useContext(SheetDragContext);
   const hasPreviousPage = useAppSelector(selectHasPreviousPage);
   const scrollViewRef = useRef<ScrollView>(null);
+  // The page never shrinks: removing a note would move the star from under the user's finger.
+  const [minHeight, setMinHeight] = useState(0);
   const paddingBottom = useBottomInset() + SCREEN_MARGIN;
 
   return (
     <>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={createDragGesture()}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.dragHandle} />
           <View style={styles.titleRow}>
@@ -66,7 +69,10 @@ export const PageLayout: FC<Props> = ({title, subtitle, children}) => {
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.body, {paddingBottom}]}
+        contentContainerStyle={[styles.body, {minHeight, paddingBottom}]}
+        onContentSizeChange={(_width, height) =>
+          setMinHeight(Math.floor(height))
+        }
         onScrollEndDrag={({nativeEvent}) => {
           if (nativeEvent.contentOffset.y < -CLOSE_OVERSCROLL_DISTANCE) {
             dispatch(closeSheet());

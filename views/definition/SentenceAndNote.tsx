@@ -20,18 +20,18 @@ export const SentenceAndNote: FC<Props> = ({headword, sentence}) => {
   const {formatMessage} = useIntl();
   const item = useAppSelector(state => selectVocabItem(state, headword));
   const [editedItemId, setEditedItemId] = useState<string | null>(null);
+  const excerpt = sentence && truncateSentence(sentence, MAX_NOTE_LENGTH);
 
   if (item?.id === editedItemId) {
     return <NoteEditor item={item} onClose={() => setEditedItemId(null)} />;
   }
   return (
     <>
-      {sentence !== null &&
-        item?.note !== truncateSentence(sentence, MAX_NOTE_LENGTH) && (
-          <SheetCard title={formatMessage(messages.sentenceTitle)}>
-            <HighlightedText text={sentence.text} span={sentence.wordSpan} />
-          </SheetCard>
-        )}
+      {excerpt !== null && item?.note !== excerpt.text && (
+        <SheetCard title={formatMessage(messages.sentenceTitle)}>
+          <HighlightedText text={excerpt.text} span={excerpt.wordSpan} />
+        </SheetCard>
+      )}
       {item && (
         <NoteCard item={item} onPress={() => setEditedItemId(item.id)} />
       )}

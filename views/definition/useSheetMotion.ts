@@ -32,25 +32,26 @@ export const useSheetMotion = (isClosing: boolean, onClose: () => void) => {
     );
   }, [isClosing, hiddenFraction]);
 
-  const dragGesture = Gesture.Pan()
-    .withTestId('drag-sheet')
-    .enabled(!isClosing)
-    .activeOffsetY([-8, 8])
-    .onChange(({translationY}) => {
-      hiddenFraction.set(Math.max(0, translationY / sheetHeight.get()));
-    })
-    .onEnd(({translationY, velocityY}) => {
-      const projectedOffset =
-        translationY + velocityY * VELOCITY_PROJECTION_SECONDS;
-      if (projectedOffset > sheetHeight.get() * CLOSE_HEIGHT_FRACTION) {
-        scheduleOnRN(onClose);
-      } else {
-        hiddenFraction.set(withSpring(0, SPRING_CONFIG));
-      }
-    });
+  const createDragGesture = () =>
+    Gesture.Pan()
+      .withTestId('drag-sheet')
+      .enabled(!isClosing)
+      .activeOffsetY([-8, 8])
+      .onChange(({translationY}) => {
+        hiddenFraction.set(Math.max(0, translationY / sheetHeight.get()));
+      })
+      .onEnd(({translationY, velocityY}) => {
+        const projectedOffset =
+          translationY + velocityY * VELOCITY_PROJECTION_SECONDS;
+        if (projectedOffset > sheetHeight.get() * CLOSE_HEIGHT_FRACTION) {
+          scheduleOnRN(onClose);
+        } else {
+          hiddenFraction.set(withSpring(0, SPRING_CONFIG));
+        }
+      });
 
   return {
-    dragGesture,
+    createDragGesture,
     backdropStyle: useAnimatedStyle(() => ({
       opacity: 1 - hiddenFraction.get(),
     })),

@@ -1,7 +1,8 @@
-import type {FC, PropsWithChildren} from 'react';
+import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/controls/Button';
+import {SCREEN_MARGIN} from '../../helpers/layout';
 import {useDoubleTapGuard} from '../../helpers/useDoubleTapGuard';
 import type {ReviewAnswer} from '../../store/reviewSchedule';
 import {messages} from './messages';
@@ -12,46 +13,42 @@ interface Props {
   onAnswer(answer: ReviewAnswer): void;
 }
 
-/** Each row replaces the button that was just tapped, so it ignores the rest of a double tap. */
-const ButtonRow: FC<PropsWithChildren> = ({children}) => {
-  const isGuarded = useDoubleTapGuard();
+export const ReviewActions: FC<Props> = ({isRevealed, onReveal, onAnswer}) => {
+  const {formatMessage} = useIntl();
+  const guardStyle = useDoubleTapGuard(isRevealed);
   return (
-    <View style={[styles.row, isGuarded && styles.inputBlocked]}>
-      {children}
+    <View style={[styles.row, guardStyle]}>
+      {isRevealed ? (
+        <>
+          <Button
+            label={formatMessage(messages.again)}
+            variant="secondary"
+            style={styles.button}
+            onPress={() => onAnswer('again')}
+          />
+          <Button
+            label={formatMessage(messages.gotIt)}
+            style={styles.button}
+            onPress={() => onAnswer('gotIt')}
+          />
+        </>
+      ) : (
+        <Button
+          label={formatMessage(messages.reveal)}
+          style={styles.button}
+          onPress={onReveal}
+        />
+      )}
     </View>
   );
 };
 
-export const ReviewActions: FC<Props> = ({isRevealed, onReveal, onAnswer}) => {
-  const {formatMessage} = useIntl();
-  // The keys remount the row, which restarts its guard.
-  return isRevealed ? (
-    <ButtonRow key="answer">
-      <Button
-        label={formatMessage(messages.again)}
-        variant="secondary"
-        style={styles.button}
-        onPress={() => onAnswer('again')}
-      />
-      <Button
-        label={formatMessage(messages.gotIt)}
-        style={styles.button}
-        onPress={() => onAnswer('gotIt')}
-      />
-    </ButtonRow>
-  ) : (
-    <ButtonRow key="reveal">
-      <Button
-        label={formatMessage(messages.reveal)}
-        style={styles.button}
-        onPress={onReveal}
-      />
-    </ButtonRow>
-  );
-};
-
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 10},
-  inputBlocked: {pointerEvents: 'box-only'},
+  row: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingTop: SCREEN_MARGIN,
+    paddingBottom: 8,
+  },
   button: {flex: 1},
 });

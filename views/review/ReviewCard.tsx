@@ -50,17 +50,10 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
 
   return (
     <View style={[styles.container, {paddingBottom}]}>
-      <ScrollView
-        ref={scrollViewRef}
-        alwaysBounceVertical={false}
-        style={styles.card}
-        contentContainerStyle={styles.scrollContent}
-        onContentSizeChange={() =>
-          isRevealed && scrollViewRef.current?.scrollToEnd()
-        }>
+      <View style={styles.card}>
         <Pressable
           accessible={false}
-          style={[styles.content, {paddingTop}]}
+          style={[styles.header, {paddingTop}]}
           onPress={revealSenses}>
           <View style={styles.word}>
             <Headword
@@ -75,27 +68,38 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
             variant="secondary"
             tooltipPlacement="above"
           />
-          {item.note !== null && (
-            <NoteText note={item.note} headword={item.headword} isCentered />
-          )}
-          <View style={styles.senses}>
-            {isRevealed ? (
-              <MainSenses entry={entry} />
-            ) : (
-              <ThemedText variant="body" color="textSecondary" isCentered>
-                {formatMessage(messages.prompt)}
-              </ThemedText>
-            )}
-          </View>
         </Pressable>
-      </ScrollView>
-      <View style={styles.actions}>
-        <ReviewActions
-          isRevealed={isRevealed}
-          onReveal={revealSenses}
-          onAnswer={onAnswer}
-        />
+        <ScrollView
+          ref={scrollViewRef}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.scrollContent}
+          onContentSizeChange={() =>
+            isRevealed && scrollViewRef.current?.scrollToEnd()
+          }>
+          <Pressable
+            accessible={false}
+            style={styles.content}
+            onPress={revealSenses}>
+            {item.note !== null && (
+              <NoteText note={item.note} headword={item.headword} isCentered />
+            )}
+            <View style={styles.senses}>
+              {isRevealed ? (
+                <MainSenses entry={entry} />
+              ) : (
+                <ThemedText variant="body" color="textSecondary" isCentered>
+                  {formatMessage(messages.prompt)}
+                </ThemedText>
+              )}
+            </View>
+          </Pressable>
+        </ScrollView>
       </View>
+      <ReviewActions
+        isRevealed={isRevealed}
+        onReveal={revealSenses}
+        onAnswer={onAnswer}
+      />
     </View>
   );
 };
@@ -103,12 +107,14 @@ export const ReviewCard: FC<Props> = ({item, onAnswer}) => {
 const createStyles = (colors: ColorTokens) =>
   StyleSheet.create({
     container: {flex: 1, paddingHorizontal: SCREEN_MARGIN},
-    card: {borderRadius: RADII.card, backgroundColor: colors.surface},
+    card: {flex: 1, borderRadius: RADII.card, backgroundColor: colors.surface},
+    header: {gap: 14, paddingBottom: 10, paddingHorizontal: CARD_PADDING},
     scrollContent: {flexGrow: 1},
     content: {
       flexGrow: 1,
       gap: 18,
       padding: CARD_PADDING,
+      paddingTop: 8,
     },
     word: {alignItems: 'center'},
     senses: {
@@ -116,9 +122,5 @@ const createStyles = (colors: ColorTokens) =>
       paddingTop: 26,
       borderTopWidth: 1,
       borderColor: colors.separator,
-    },
-    actions: {
-      paddingTop: SCREEN_MARGIN,
-      paddingBottom: 8,
     },
   });

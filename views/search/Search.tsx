@@ -6,8 +6,8 @@ import {TextButton} from '../../components/controls/TextButton';
 import {MessagePanel} from '../../components/layout/MessagePanel';
 import {Screen} from '../../components/layout/Screen';
 import {commonMessages} from '../../components/messages';
-import {normalizeWord} from '../../dictionary/normalizeWord';
 import {SCREEN_MARGIN} from '../../helpers/layout';
+import {useServices} from '../../services/ServicesContext';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   selectSearchQuery,
@@ -17,14 +17,16 @@ import {
 import {closeModal} from '../../store/thunks/navigation';
 import {openSheet} from '../../store/thunks/sheet';
 import {messages} from './messages';
+import {normalizeQuery} from './normalizeQuery';
 import {SearchResults} from './SearchResults';
 
 export const Search: FC = () => {
   const {formatMessage} = useIntl();
   const dispatch = useAppDispatch();
+  const {dictionary} = useServices();
   const query = useAppSelector(selectSearchQuery);
   const requestCount = useAppSelector(selectSearchRequestCount);
-  const word = normalizeWord(query);
+  const word = normalizeQuery(query, dictionary);
 
   const submitQuery = () => {
     if (word !== '') {

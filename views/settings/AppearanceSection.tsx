@@ -2,9 +2,8 @@ import type {FC} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {SegmentedControl} from '../../components/controls/SegmentedControl';
-import {Switch} from '../../components/controls/Switch';
-import {SettingsRow} from '../../components/lists/SettingsRow';
 import {SettingsSection} from '../../components/lists/SettingsSection';
+import {SwitchRow} from '../../components/lists/SwitchRow';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   selectSettings,
@@ -19,7 +18,6 @@ export const AppearanceSection: FC = () => {
   const dispatch = useAppDispatch();
   const theme = useAppSelector(state => selectSettings(state).theme);
   const haptics = useAppSelector(state => selectSettings(state).haptics);
-  const hapticsLabel = formatMessage(messages.haptics);
 
   const setHaptics = (isOn: boolean) => {
     dispatch(updateSettings({haptics: isOn}));
@@ -39,9 +37,12 @@ export const AppearanceSection: FC = () => {
           onChange={value => dispatch(updateSettings({theme: value}))}
         />
       </View>
-      <SettingsRow glyph="shake" label={hapticsLabel}>
-        <Switch label={hapticsLabel} isOn={haptics} onChange={setHaptics} />
-      </SettingsRow>
+      <SwitchRow
+        glyph="shake"
+        label={formatMessage(messages.haptics)}
+        isOn={haptics}
+        onChange={setHaptics}
+      />
     </SettingsSection>
   );
 };

@@ -6,6 +6,7 @@ import {TextButton} from '../../components/controls/TextButton';
 import {Screen} from '../../components/layout/Screen';
 import {commonMessages} from '../../components/messages';
 import {useBottomInset} from '../../helpers/layout';
+import {useDoubleTapGuard} from '../../helpers/useDoubleTapGuard';
 import {useServices} from '../../services/ServicesContext';
 import {selectCameraPermission} from '../../store/device';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
@@ -49,6 +50,7 @@ export const Tutorial: FC = () => {
   const marginBottom = useBottomInset();
   const [pageIndex, setPageIndex] = useState(0);
   const isLastPage = pageIndex === CARDS.length - 1;
+  const guardStyle = useDoubleTapGuard(isLastPage);
 
   return (
     <Screen>
@@ -70,7 +72,7 @@ export const Tutorial: FC = () => {
           ))}
         </PagerView>
       </View>
-      <View style={[styles.footer, {marginBottom}]}>
+      <View style={[styles.footer, {marginBottom}, guardStyle]}>
         <PageIndicator pageIndex={pageIndex} pageCount={CARDS.length} />
         <Button
           label={formatMessage(

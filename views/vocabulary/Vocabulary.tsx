@@ -1,20 +1,17 @@
 import type {FC} from 'react';
 import {useIntl} from 'react-intl';
-import {IconButton} from '../../components/controls/IconButton';
 import {Screen} from '../../components/layout/Screen';
 import {ScreenHeader} from '../../components/layout/ScreenHeader';
 import {EmptyList} from '../../components/lists/EmptyList';
 import {tabMessages} from '../../components/messages';
 import {useVisibleSelector} from '../../helpers/visibility';
-import {useAppDispatch} from '../../store/hooks';
-import {exportVocabulary} from '../../store/thunks/vocabulary';
 import {selectVocabItems} from '../../store/vocabulary';
+import {ExportButton} from './ExportButton';
 import {messages} from './messages';
 import {VocabularyList} from './VocabularyList';
 
 export const Vocabulary: FC = () => {
   const {formatMessage} = useIntl();
-  const dispatch = useAppDispatch();
   const items = useVisibleSelector(selectVocabItems);
   const title = formatMessage(tabMessages.Vocabulary);
 
@@ -35,13 +32,7 @@ export const Vocabulary: FC = () => {
       <ScreenHeader
         title={title}
         subtitle={formatMessage(messages.wordCount, {count: items.length})}>
-        <IconButton
-          label={formatMessage(messages.export)}
-          glyph="share-alt"
-          color="accent"
-          background="surface"
-          onPress={() => dispatch(exportVocabulary())}
-        />
+        <ExportButton />
       </ScreenHeader>
       <VocabularyList items={items} />
     </Screen>

@@ -4,6 +4,7 @@ import {SwipeableWordRow} from '../../components/lists/SwipeableWordRow';
 import {ThemedText} from '../../components/ThemedText';
 import {wordClassMessages} from '../../components/words/messages';
 import {SpeakerButton} from '../../components/words/SpeakerButton';
+import {getWordClass} from '../../dictionary/getWordClass';
 import {useServices} from '../../services/ServicesContext';
 import {useAppDispatch} from '../../store/hooks';
 import {findSavedSense} from '../../store/savedEntry';
@@ -27,7 +28,7 @@ export const VocabularyRow = memo<Props>(({item}) => {
       annotation={
         sense && (
           <ThemedText variant="label" color={sense.pos}>
-            {formatMessage(wordClassMessages[sense.wordClass ?? sense.pos])}
+            {formatMessage(wordClassMessages[getWordClass(sense)])}
           </ThemedText>
         )
       }
