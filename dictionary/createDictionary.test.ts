@@ -91,6 +91,7 @@ describe('findHeadwords', () => {
     ['bed', ['bed']],
     ['wasted', ['wasted', 'waste']],
     ['sauté', ['saute']],
+    ['rosé', ['rosé']],
     ['one-half', ['one-half']],
     ['foie gras', ['foie gras']],
     ['gave up', ['give up']],
@@ -109,6 +110,9 @@ describe('the first sense', () => {
     ['furtively', 'in a furtive manner (furtive: secretive)'],
     ['sanguine', 'hopeful and confident, especially in a bad situation'],
     ['called off', 'to cancel'],
+    ['prohibited', 'not allowed by a law or rule'],
+    ['swarm', 'a large group of insects or people moving together'],
+    ['rosé', 'a pink wine made from red grapes'],
   ])('of %s is "%s"', (word, expectedDefinition) => {
     expect(dictionary.summarizeWord(word).firstSense.definition).toBe(
       expectedDefinition,

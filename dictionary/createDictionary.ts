@@ -17,17 +17,33 @@ const MAX_INPUT_LENGTH = 100;
 const normalizeInput = (text: string): string =>
   text.length > MAX_INPUT_LENGTH ? '' : normalizeWord(text);
 
-const createKey = (text: string): string => removeAccents(normalizeInput(text));
-
 export const createDictionary = (dataSource: DataSource): Dictionary => {
   const database = openDatabase(dataSource);
+
+  /** Removes accents, unless they distinguish a stored word: "rosé". */
+  const createKey = (text: string): string => {
+    const word = normalizeInput(text);
+    const unaccented = removeAccents(word);
+    return word !== unaccented && database.findWord(word) ? word : unaccented;
+  };
+
   return {
     version: database.version,
     lookUpWord: word => lookUpWord(database, normalizeInput(word)),
     summarizeWord: word => summarizeWord(database, normalizeInput(word)),
     suggestHeadwords: word =>
-      suggestHeadwords(database, removeOuterPunctuation(createKey(word))),
-    searchByPrefix: prefix => searchByPrefix(database, createKey(prefix)),
+      suggestHeadwords(
+        database,
+        removeOuterPunctuation(removeAccents(normalizeInput(word))),
+      ),
+    searchByPrefix: prefix => {
+      // Outer punctuation can belong to a headword: "a.m.", "'tis".
+      const matches = searchByPrefix(database, createKey(prefix));
+      const unpunctuated = removeOuterPunctuation(normalizeInput(prefix));
+      return matches.length > 0
+        ? matches
+        : searchByPrefix(database, createKey(unpunctuated));
+    },
     findHeadwords: word =>
       findWordOrPhrase(database, createKey(word))?.headwords ?? [],
     getWordFrequency: word => {

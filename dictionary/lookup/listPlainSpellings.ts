@@ -11,14 +11,16 @@ export const removeOuterPunctuation = (word: string): string =>
 export const removeClitic = (word: string): string =>
   word.replace(CLITIC, '$1');
 
-/** Returns `word`, then what is left as its accents, outer punctuation and clitic are removed. */
+/** Returns `word`, then without outer punctuation, then without its clitic, each also unaccented. */
 export const listPlainSpellings = (word: string): string[] => {
   if (!NON_LETTER.test(word)) {
     return [word];
   }
-  const unaccented = removeAccents(word);
-  const unpunctuated = removeOuterPunctuation(unaccented);
+  const unpunctuated = removeOuterPunctuation(word);
+  const spellings = [word, unpunctuated, removeClitic(unpunctuated)];
   return [
-    ...new Set([word, unaccented, unpunctuated, removeClitic(unpunctuated)]),
+    ...new Set(
+      spellings.flatMap(spelling => [spelling, removeAccents(spelling)]),
+    ),
   ];
 };

@@ -14,6 +14,8 @@ it.each([
     ' CAFÉ',
     ['cafe', 'cafeteria'],
   ],
+  ['a headword that its accent distinguishes', 'Rosé,', ['rosé']],
+  ['a headword that ends with punctuation', 'a.m.', ['a.m.']],
   ['an offensive word typed in full', 'fuck', ['fuck']],
 ])('lists %s', (_behavior, prefix, expectedWords) => {
   expect(searchByPrefix(prefix).slice(0, expectedWords.length)).toEqual(
@@ -29,10 +31,21 @@ it.each([
   expect(searchByPrefix(prefix)).not.toContain(omittedWord);
 });
 
+it.each(['“laconic”', 'laconic,', '‘laconic’', '(laconic.)'])(
+  'ignores the outer punctuation of %s',
+  prefix => {
+    expect(searchByPrefix(prefix)).toEqual([
+      'laconic',
+      'laconically',
+      'laconicism',
+    ]);
+  },
+);
+
 it('returns 30 words for one letter', () => {
   expect(searchByPrefix('s')).toHaveLength(30);
 });
 
-it.each(['', '  ', 'zzqx'])('returns nothing for "%s"', prefix => {
+it.each(['', '  ', '“”', 'zzqx'])('returns nothing for "%s"', prefix => {
   expect(searchByPrefix(prefix)).toEqual([]);
 });

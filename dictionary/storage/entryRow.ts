@@ -1,6 +1,6 @@
 import type {DictEntry, PartOfSpeech, Sense, UsageLabel} from '../types';
-import {escapeText, unescapeText} from './escapeText';
-import {LIST_SEPARATOR, type Row} from './sortedTable';
+import {decodeList, encodeList, escapeText, unescapeText} from './escapeText';
+import type {Row} from './sortedTable';
 
 // A row is: headword, pronunciations, synonyms, antonyms, then one field a sense.
 // A sense field is: class code, label code, then a list of its definition id and examples.
@@ -32,12 +32,6 @@ const USAGE_LABELS: (UsageLabel | undefined)[] = [
   'archaic',
 ];
 
-const encodeList = (items: string[]): string =>
-  items.map(escapeText).join(LIST_SEPARATOR);
-
-const decodeList = (field: string): string[] =>
-  field === '' ? [] : field.split(LIST_SEPARATOR).map(unescapeText);
-
 const encodeSense = (sense: Sense, definitionId: string): string => {
   const classCode = SENSE_CLASSES.findIndex(
     ({pos, wordClass}) => pos === sense.pos && wordClass === sense.wordClass,
@@ -54,7 +48,7 @@ export const encodeEntryRow = (
   entry: DictEntry,
   getDefinitionId: (definition: string) => string,
 ): Row => [
-  entry.headword,
+  escapeText(entry.headword),
   encodeList(entry.pronunciations),
   encodeList(entry.synonyms),
   encodeList(entry.antonyms),
@@ -111,7 +105,7 @@ export const decodeSense = (
 export const decodeEntryRow = (row: Row, senses: Sense[]): DictEntry => {
   const [headword, pronunciations, synonyms, antonyms] = row;
   return {
-    headword,
+    headword: unescapeText(headword),
     pronunciations: decodeList(pronunciations),
     senses,
     synonyms: decodeList(synonyms),

@@ -1,3 +1,5 @@
+/** Separates the items of a list within one field. */
+const LIST_SEPARATOR = '|';
 const ESCAPED_CHARACTERS = /[^ -~]|[|\\]/g;
 const ESCAPE_SEQUENCES = /\\(.{4})/g;
 
@@ -17,3 +19,9 @@ export const unescapeText = (text: string): string =>
         String.fromCharCode(parseInt(hexCode, 16)),
       )
     : text;
+
+export const encodeList = (items: string[]): string =>
+  items.map(escapeText).join(LIST_SEPARATOR);
+
+export const decodeList = (field: string): string[] =>
+  field === '' ? [] : field.split(LIST_SEPARATOR).map(unescapeText);

@@ -6,12 +6,12 @@ import {
   type TableName,
 } from './dataSource';
 import {decodeEntryRow, decodeSense, listSenseFields} from './entryRow';
-import {unescapeText} from './escapeText';
+import {escapeText, unescapeText} from './escapeText';
 import {openSortedTable} from './sortedTable';
 import {isSpellingBucket, type SpellingBucket} from './spellingBucket';
 import {decodeWordRow, type WordRecord} from './wordRow';
 
-/** Typed access to the generated data. Every key is normalized and has no accents. */
+/** Typed access to the generated data. Every key is normalized. */
 export interface Database {
   version: string | null;
   findWord(word: string): WordRecord | null;
@@ -50,13 +50,13 @@ export const openDatabase = (dataSource: DataSource): Database => {
   return {
     version: manifest?.version ?? null,
     findWord: word => {
-      const row = words.findRow(word);
+      const row = words.findRow(escapeText(word));
       return row && decodeWordRow(row);
     },
     findWordsByPrefix: prefix =>
-      words.findRowsByPrefix(prefix).map(decodeWordRow),
+      words.findRowsByPrefix(escapeText(prefix)).map(decodeWordRow),
     findEntry: (headword, leadingPos) => {
-      const row = entries.findRow(headword);
+      const row = entries.findRow(escapeText(headword));
       const senses = listSenseFields(row ?? [], leadingPos).map(field =>
         decodeSense(field, findDefinition),
       );
@@ -66,13 +66,13 @@ export const openDatabase = (dataSource: DataSource): Database => {
     },
     findFirstSense: (headword, leadingPos) => {
       const fields = listSenseFields(
-        entries.findRow(headword) ?? [],
+        entries.findRow(escapeText(headword)) ?? [],
         leadingPos,
       );
       return fields.length > 0 ? decodeSense(fields[0], findDefinition) : null;
     },
     findPrefixMatches: prefix =>
-      prefixMatches.findRow(prefix)?.slice(1) ?? null,
+      prefixMatches.findRow(prefix)?.slice(1).map(unescapeText) ?? null,
     findFoodPhrase: word => foodPhrases.findRow(word)?.[1] ?? null,
     findSpellingBucket: wordLength =>
       readDataFile(

@@ -10,8 +10,6 @@ interface SortedTable {
 
 const ROW_START = '\n';
 const FIELD_SEPARATOR = '\t';
-/** Separates the items of a list within one field. */
-export const LIST_SEPARATOR = '|';
 
 /** Sorts after every character of a key. */
 const LAST_ASCII_CHARACTER = '\x7f';

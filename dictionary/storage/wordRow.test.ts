@@ -23,6 +23,17 @@ describe.each([
     },
     ['leaves', '90', '3h', 'leave|leaf'],
   ],
+  [
+    {
+      word: 'rosé',
+      score: 45,
+      partsOfSpeech: ['noun'],
+      isRare: false,
+      isHidden: false,
+      headwords: ['rosé'],
+    },
+    ['ros\\00e9', '45', '1'],
+  ],
 ])('word row %#', (record, row) => {
   it(`encodes ${record.word}`, () => {
     expect(encodeWordRow(record)).toEqual(row);

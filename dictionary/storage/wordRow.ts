@@ -1,5 +1,6 @@
 import type {PartOfSpeech, WordFrequency} from '../types';
-import {LIST_SEPARATOR, type Row} from './sortedTable';
+import {decodeList, encodeList, escapeText, unescapeText} from './escapeText';
+import type {Row} from './sortedTable';
 
 /** A headword or an inflected form, without any senses. */
 export interface WordRecord extends WordFrequency {
@@ -42,21 +43,22 @@ export const encodeWordRow = (record: WordRecord): Row => {
     findSubsetIndex(partsOfSpeech) +
     (isRare ? RARE_FLAG : '') +
     (isHidden ? HIDDEN_FLAG : '');
-  const row = [word, String(score), attributes];
-  const headwordList = headwords.join(LIST_SEPARATOR);
-  return headwordList === word ? row : [...row, headwordList];
+  const row = [escapeText(word), String(score), attributes];
+  const headwordList = encodeList(headwords);
+  return headwordList === row[0] ? row : [...row, headwordList];
 };
 
 // Reads by index, since array destructuring compiles to a helper call on this hot path.
 export const decodeWordRow = (row: Row): WordRecord => {
+  const word = unescapeText(row[0]);
   const attributes = row[2] ?? '';
   return {
-    word: row[0],
+    word,
     score: Number(row[1]),
     partsOfSpeech: POS_SUBSETS[parseInt(attributes, 10)] ?? [],
     isRare: attributes.includes(RARE_FLAG),
     isHidden: attributes.includes(HIDDEN_FLAG),
-    headwords: row[3]?.split(LIST_SEPARATOR) ?? [row[0]],
+    headwords: row[3] ? decodeList(row[3]) : [word],
   };
 };
 

@@ -26,3 +26,21 @@ it.each([
 ])('filters by the prefix %j', (query, expectedHeadwords) => {
   expect(getHeadwords(filterByPrefix(ITEMS, query))).toEqual(expectedHeadwords);
 });
+
+describe('with an accented headword', () => {
+  const items = ['rose', 'résumé', 'rest'].map(headword =>
+    createVocabItem(headword),
+  );
+
+  it('sorts it by its unaccented spelling', () => {
+    expect(getHeadwords(sortVocabItems(items, 'alphabetical'))).toEqual([
+      'rest',
+      'résumé',
+      'rose',
+    ]);
+  });
+
+  it.each(['resu', 'résu'])('finds it by the prefix %j', query => {
+    expect(getHeadwords(filterByPrefix(items, query))).toEqual(['résumé']);
+  });
+});

@@ -7,7 +7,7 @@ import {isProperName, isSupplementSense} from './senseQueries';
 /** "to stay", or "in Scots, to go". */
 const INFINITIVE_DEFINITION = /^(?:[^;]*[,:] )?to /;
 const CAPITALIZED_WORD = /^[A-Z][a-z]{2,}$/;
-const LOWERCASE_WORD = /^[a-z]+$/;
+const LOWERCASE_WORD = /^\p{Ll}+$/u;
 
 // Two-letter verbs inflect ("go"). Other words that short are mostly letters and symbols.
 const MIN_VERB_LENGTH = 2;

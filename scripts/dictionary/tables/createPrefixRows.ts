@@ -1,4 +1,5 @@
 import {rankPrefixMatches} from '../../../dictionary/search/searchByPrefix';
+import {escapeText} from '../../../dictionary/storage/escapeText';
 import type {Row} from '../../../dictionary/storage/sortedTable';
 import type {WordRecord} from '../../../dictionary/storage/wordRow';
 import {groupBy} from '../collections';
@@ -14,6 +15,6 @@ export const createPrefixRows = (
   [...groupBy(records, ({word}) => word.slice(0, parentPrefix.length + 1))]
     .filter(([, matches]) => matches.length > MAX_RUNTIME_MATCH_COUNT)
     .flatMap(([prefix, matches]) => [
-      [prefix, ...rankPrefixMatches(matches, prefix)],
+      [prefix, ...rankPrefixMatches(matches, prefix).map(escapeText)],
       ...createPrefixRows(matches, prefix),
     ]);
