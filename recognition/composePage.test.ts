@@ -141,10 +141,10 @@ describe('reading order', () => {
     ]);
 
     expect(composeParagraphs(lines)).toEqual([
-      'onion soup 9',
-      'foie gras 18',
-      'lemon tart 8',
-      'plum sorbet 6',
+      'onion soup',
+      'foie gras',
+      'lemon tart',
+      'plum sorbet',
     ]);
   });
 });

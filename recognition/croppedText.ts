@@ -1,18 +1,20 @@
 import type {Dictionary} from '../dictionary/types';
+import {splitBetween} from './arrays';
 import type {Segment} from './measureSegments';
 import {endsWithHyphen} from './resolveLineEnd';
 import {isProseColumn} from './splitParagraphs';
 import {tokenizeText} from './tokenizeText';
+import type {RecognizedWord} from './types';
 
-/** Stands for the text that the sides of the guide cut out between two lines. */
-export const CROPPED_TEXT_MARKER = ' … ';
+/** Ends a line whose continuation lies outside the guide. */
+export const CROPPED_TEXT_MARKER = ' …';
 
 const MIN_LINE_FRAGMENT_COUNT = 3;
 const MIN_LINE_FRAGMENT_RATIO = 1 / 3;
-const MIN_CROPPED_BREAK_COUNT = 2;
-const MIN_CROPPED_BREAK_RATIO = 0.4;
+const MIN_SIDE_FRAGMENT_COUNT = 2;
+/** In text heights. A recognizer can leave a partial letter out of a word's box. */
+const MAX_SIDE_GAP = 0.25;
 
-const LOWERCASE_WORD = /^[a-z]+(?=[.,;:!?]?$)/;
 /** A capitalized word of five or more letters, or anything with a digit. */
 const NAME_OR_NUMBER = /^[A-Z][a-z]{4}|\d/;
 // The dictionary cannot judge these: it lists most letter pairs as symbols or abbreviations.
@@ -51,26 +53,34 @@ export const findIllegibleLines = (
       )
     : [];
 
-/** Whether the guide cut the lines short, judged by the fragments at their breaks. */
+const touchesImageSide = ({box}: RecognizedWord, imageWidth: number): boolean =>
+  Math.min(box.x, imageWidth - box.x - box.width) <= MAX_SIDE_GAP * box.height;
+
+/** Text that merely fills the image also touches its sides, but with whole or hyphenated words. */
 export const hasCroppedSides = (
-  paragraph: Segment[],
+  column: Segment[],
+  imageWidth: number,
   dictionary: Dictionary,
 ): boolean => {
-  const croppedBreaks = paragraph.slice(1).filter((nextLine, index) => {
-    const {text, words} = paragraph[index];
-    return (
-      !endsWithHyphen(text) &&
-      [words[words.length - 1], nextLine.words[0]].some(word => {
-        const match = LOWERCASE_WORD.exec(word.text);
-        return match !== null && isFragment(match[0], dictionary);
-      })
-    );
-  });
-  return (
-    croppedBreaks.length >=
-    Math.max(
-      MIN_CROPPED_BREAK_COUNT,
-      MIN_CROPPED_BREAK_RATIO * (paragraph.length - 1),
+  const fragments = column
+    .flatMap(line => line.words)
+    .filter(
+      (word, index, words) =>
+        touchesImageSide(word, imageWidth) &&
+        !endsWithHyphen(word.text) &&
+        !endsWithHyphen(words[index - 1]?.text ?? ''),
     )
-  );
+    .flatMap(word => tokenizeText(word.text))
+    .filter(({word}) => /\D/.test(word) && isFragment(word, dictionary));
+  return fragments.length >= MIN_SIDE_FRAGMENT_COUNT;
+};
+
+/** Separates the words that may lack letters from the whole words between them. */
+export const splitCroppedLine = ({words}: Segment, imageWidth: number) => {
+  const isCropped = (word: RecognizedWord) =>
+    touchesImageSide(word, imageWidth) || endsWithHyphen(word.text);
+  return splitBetween(
+    words,
+    (word, nextWord) => isCropped(word) || isCropped(nextWord),
+  ).map(run => ({words: run, isCropped: isCropped(run[0])}));
 };

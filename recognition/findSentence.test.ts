@@ -18,7 +18,7 @@ describe('findSentence', () => {
     [
       'a footnote mark',
       'It was an {edict}.² None obeyed.',
-      'It was an {edict}.²',
+      'It was an {edict}.',
     ],
     ['the pronoun "I"', 'So {did} I. Then we left.', 'So {did} I.'],
     ['a heading', 'The End\nHe was {famished}.', 'He was {famished}.'],
@@ -32,6 +32,20 @@ describe('findSentence', () => {
   });
 
   it.each([
+    [
+      'From my mother,§ {piety}† and truth.',
+      'From my mother, {piety} and truth.',
+    ],
+    ['From my father,| {modesty}.', 'From my father, {modesty}.'],
+    ['* Verus was his {name}.', 'Verus was his {name}.'],
+  ])('removes the footnote marks of %j', (markedText, expectedText) => {
+    expect(findMarkedSentence(markedText)).toEqual(
+      parseMarkedText(expectedText),
+    );
+  });
+
+  it.each([
+    ['a section sign', 'It is {void} under § 4 of the act.'],
     ['a title', 'Mr. Hale and Mrs. Lowe were {vexed}.'],
     ['initials', 'It was J. R. Hale who {spoke}.'],
     ['an abbreviation before a number', 'She {lodged} at No. 7 that year.'],

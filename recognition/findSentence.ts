@@ -1,7 +1,7 @@
 import {CROPPED_TEXT_MARKER} from './croppedText';
-import {findSentenceEnds} from './findSentenceEnds';
+import {findSentenceEnds, FOOTNOTE_MARKS} from './findSentenceEnds';
 import {startsWithLowercase} from './letterCase';
-import {removeTrailingPrice} from './prices';
+import {hasTrailingPrice, removeTrailingPrice} from './prices';
 import {tokenizeText} from './tokenizeText';
 import type {Sentence, TextSpan} from './types';
 
@@ -9,6 +9,15 @@ const MAX_HEADING_WORD_COUNT = 5;
 const MAX_MENU_ITEM_WORD_COUNT = 14;
 const ELLIPSIS_AT_START = /^(?:…|\. ?\.)/;
 const CLOSING_PUNCTUATION_AT_END = /[.…:]["'”’]?$/;
+const MARKER_AT_END = new RegExp(`[,;:]?${CROPPED_TEXT_MARKER}$`);
+// A mark after a space or inside a word is not a footnote's: "see § 4", "2*3".
+const FOOTNOTE_REFERENCE = new RegExp(
+  `(^|\\S)[${FOOTNOTE_MARKS}]+(?!\\w)`,
+  'g',
+);
+
+const removeFootnoteMarks = (text: string): string =>
+  text.replace(FOOTNOTE_REFERENCE, '$1');
 
 /** A number does not count. */
 const countWords = (text: string): number =>
@@ -19,10 +28,10 @@ const isUnpunctuatedProse = (
   paragraph: string,
   precedingText: string,
 ): boolean => {
-  if (paragraph.includes(CROPPED_TEXT_MARKER)) {
+  if (paragraph.endsWith(CROPPED_TEXT_MARKER)) {
     return true;
   }
-  if (removeTrailingPrice(paragraph) !== paragraph) {
+  if (hasTrailingPrice(paragraph)) {
     return false;
   }
   const followsProse =
@@ -51,10 +60,15 @@ export const findSentence = (
   const start = sentenceEnds.filter(offset => offset <= wordStart).pop();
   const end = sentenceEnds.find(offset => offset >= wordEnd);
 
-  const textBefore = paragraph.slice(start, wordStart).trimStart();
+  const textBefore = removeFootnoteMarks(
+    paragraph.slice(start, wordStart),
+  ).trimStart();
   const word = paragraph.slice(wordStart, wordEnd);
   const textAfter = removeTrailingPrice(
-    paragraph.slice(wordEnd, end),
+    removeFootnoteMarks(paragraph.slice(wordEnd, end)).replace(
+      MARKER_AT_END,
+      '',
+    ),
   ).trimEnd();
   const sentenceText = textBefore + word + textAfter;
   if (countWords(sentenceText) < 2) {

@@ -1,8 +1,14 @@
 import {startsWithLowercase} from './letterCase';
 
+/** Contents of a character class. Recognizers read ‖ as "|" and ‡ as "}". */
+export const FOOTNOTE_MARKS = '*†‡§¶‖|}¹²³⁰⁴-⁹';
+
 // Closing quotes, brackets and footnote marks belong to the sentence before them. Older
 // books print a space before a closing quote.
-const TERMINATOR = /[.!?](?! \.)(?:["'’)\]*†‡§¹²³⁰⁴-⁹]| ?[”»])*(?=\s|$)/g;
+const TERMINATOR = new RegExp(
+  `[.!?](?! \\.)(?:["'’)\\]${FOOTNOTE_MARKS}]| ?[”»])*(?=\\s|$)`,
+  'g',
+);
 
 const TITLES =
   'mr|mrs|ms|messrs|mme|mlle|dr|prof|rev|hon|st|mt|capt|col|gen|lt|sgt|jr|sr';

@@ -36,6 +36,9 @@ const estimateSkew = (lines: RecognizedLine[]): number => {
   return run > 0 ? rise / run : 0;
 };
 
+export const joinWords = (words: RecognizedWord[]): string =>
+  words.map(word => word.text).join(' ');
+
 const createSegment = (
   words: RecognizedWord[],
   textHeight: number,
@@ -47,7 +50,7 @@ const createSegment = (
   const end = getCenter(lastWord);
   return {
     words,
-    text: words.map(word => word.text).join(' '),
+    text: joinWords(words),
     left: firstWord.box.x + skew * start.y,
     right: lastWord.box.x + lastWord.box.width + skew * end.y,
     startY: start.y - skew * start.x,

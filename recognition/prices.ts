@@ -20,5 +20,8 @@ const TRAILING_PRICE = new RegExp(`(?:${TRAILING_PRICE_FORMATS.join('|')})$`);
 /** Whether `text` is an amount with at most one word after it: "$12.50", "9 each". */
 export const isPrice = (text: string): boolean => PRICE.test(text);
 
+export const hasTrailingPrice = (text: string): boolean =>
+  TRAILING_PRICE.test(text);
+
 export const removeTrailingPrice = (text: string): string =>
   text.replace(TRAILING_PRICE, '');

@@ -5,13 +5,14 @@ import {selectChips} from './selectChips';
 import {hasChipLength, tokenizeText} from './tokenizeText';
 import type {PageText, Point, RecognizedLine} from './types';
 
-/** `lines` can be in any order. `tapPoint` is in pixels of the recognized image. */
+/** `lines` can be in any order. `tapPoint` and `imageWidth` are in pixels of the recognized image. */
 export const readPage = (
   lines: RecognizedLine[],
   tapPoint: Point | null,
   dictionary: Dictionary,
+  imageWidth = Infinity,
 ): PageText => {
-  const page = composePage(lines, dictionary);
+  const page = composePage(lines, imageWidth, dictionary);
   const tokens = tokenizeText(page.text).filter(hasChipLength);
   const tappedToken = tapPoint && findTappedToken(tokens, page.lines, tapPoint);
   return {

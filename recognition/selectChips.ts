@@ -6,6 +6,7 @@ import type {WordChip} from './types';
 interface Occurrence {
   token: Token;
   isIllegible: boolean;
+  isCropped: boolean;
   /** On the first or last line, or the first or last word of a line. */
   isAtEdge: boolean;
 }
@@ -15,12 +16,13 @@ const MAX_CHIP_COUNT = 40;
 // A shorter word counts as noise.
 const MIN_KNOWN_WORD_LENGTH = 3;
 const MIN_UNKNOWN_WORD_LENGTH = 4;
+const MIN_CROPPED_WORD_LENGTH = 4;
 
 // Lower ranks survive the cap. Every other word ranks by its frequency score.
 const TAPPED_RANK = -1;
 const NOISE_RANK = Number.MAX_SAFE_INTEGER;
 
-/** One per word, in order of first appearance: the tapped one, or the first legible one. */
+/** One per word, in order of first appearance: the tapped one, or the first intact one. */
 const selectOccurrences = (
   tokens: Token[],
   lines: PageLine[],
@@ -33,22 +35,32 @@ const selectOccurrences = (
     while (lines[lineIndex].end <= token.start) {
       lineIndex += 1;
     }
-    const {start, end, isIllegible} = lines[lineIndex];
+    const {start, end, isIllegible, isCropped} = lines[lineIndex];
+    const previous = occurrences.get(token.word);
     const isPreferred =
       token.word === tappedToken?.word
         ? token === tappedToken
-        : occurrences.get(token.word)?.isIllegible;
-    if (isPreferred || !occurrences.has(token.word)) {
+        : previous?.isIllegible || previous?.isCropped;
+    if (isPreferred || !previous) {
       const isAtEdge =
         lineIndex === 0 ||
         lineIndex === lines.length - 1 ||
         token.start === start ||
         (tokens[index + 1]?.start ?? end) >= end;
-      occurrences.set(token.word, {token, isIllegible, isAtEdge});
+      occurrences.set(token.word, {token, isIllegible, isCropped, isAtEdge});
     }
   });
   return Array.from(occurrences.values());
 };
+
+/** What remains of a cropped word is unknown, or a short word by chance: "eve" of "even". */
+const isCroppedFragment = (
+  {token: {word}, isCropped}: Occurrence,
+  dictionary: Dictionary,
+): boolean =>
+  isCropped &&
+  (word.length < MIN_CROPPED_WORD_LENGTH ||
+    dictionary.getWordFrequency(word).score === 0);
 
 /**
  * An unknown word is worth a chip inside the text, where it is a name or a misreading
@@ -72,7 +84,7 @@ const isLikelyNoise = (
   );
 };
 
-/** Over the cap, drops noise and then the most common words, but never the tapped one. */
+/** Drops fragments and, over the cap, noise and then common words, but never the tapped one. */
 export const selectChips = (
   tokens: Token[],
   lines: PageLine[],
@@ -80,6 +92,11 @@ export const selectChips = (
   dictionary: Dictionary,
 ): WordChip[] =>
   selectOccurrences(tokens, lines, tappedToken)
+    .filter(
+      occurrence =>
+        occurrence.token === tappedToken ||
+        !isCroppedFragment(occurrence, dictionary),
+    )
     .map((occurrence, index) => {
       const {word, start, end} = occurrence.token;
       const {score, isRare} = dictionary.getWordFrequency(word);

@@ -1,8 +1,8 @@
 import {computeMedian, splitBetween} from './arrays';
 import {findSentenceEnds} from './findSentenceEnds';
 import {startsWithLowercase} from './letterCase';
-import {hasWideGap, type Segment} from './measureSegments';
-import {isPrice, removeTrailingPrice} from './prices';
+import {hasWideGap, joinWords, type Segment} from './measureSegments';
+import {hasTrailingPrice, isPrice} from './prices';
 
 // In text heights. Pitch is the distance between consecutive lines.
 const MAX_LINE_PITCH = 3;
@@ -24,14 +24,26 @@ const CONNECTIVE_AT_START = new RegExp(`^(?:${CONNECTIVES}|i|&)(?: |$)`, 'i');
 
 const getWidth = (line: Segment): number => line.right - line.left;
 
-const endsWithPrice = ({words, text, textHeight}: Segment): boolean => {
+/** An amount that only the gap before it marks as a price: "Foie gras     19". */
+const endsWithBarePrice = ({words, text, textHeight}: Segment): boolean => {
   const [word, lastWord] = words.slice(-2);
   return (
-    removeTrailingPrice(text) !== text ||
-    (lastWord !== undefined &&
-      hasWideGap(word, lastWord, textHeight) &&
-      isPrice(lastWord.text))
+    lastWord !== undefined &&
+    hasWideGap(word, lastWord, textHeight) &&
+    isPrice(lastWord.text) &&
+    !hasTrailingPrice(text)
   );
+};
+
+const endsWithPrice = (line: Segment): boolean =>
+  hasTrailingPrice(line.text) || endsWithBarePrice(line);
+
+/** The page's text keeps no gaps, so a bare price would read as part of the dish. */
+const removeBarePrice = (line: Segment): Segment => {
+  const words = line.words.slice(0, -1);
+  return endsWithBarePrice(line)
+    ? {...line, words, text: joinWords(words)}
+    : line;
 };
 
 /** Menus and signs have no sentence punctuation, and many of their lines are capitalized. */
@@ -50,7 +62,7 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
   const isProse = isProseColumn(lines);
   const isMenu = !isProse || lines.filter(endsWithPrice).length > 1;
 
-  return splitBetween(lines, (line, nextLine, index) => {
+  const paragraphs = splitBetween(lines, (line, nextLine, index) => {
     const textHeight = Math.max(line.textHeight, nextLine.textHeight);
     const maxPitch = Math.min(
       MAX_LINE_PITCH * textHeight,
@@ -78,4 +90,7 @@ export const splitParagraphs = (lines: Segment[]): Segment[][] => {
       line.textHeight >= MIN_HEADING_HEIGHT_RATIO * nextLine.textHeight
     );
   });
+  return isMenu
+    ? paragraphs.map(paragraph => paragraph.map(removeBarePrice))
+    : paragraphs;
 };

@@ -5,4 +5,4 @@ import type {RecognizedLine} from '../types';
 const dictionary = loadDictionary();
 
 export const composeParagraphs = (lines: RecognizedLine[]): string[] =>
-  composePage(lines, dictionary).text.trimEnd().split('\n');
+  composePage(lines, Infinity, dictionary).text.trimEnd().split('\n');
