@@ -39,7 +39,10 @@ export const drawSampleScene = (
   name: keyof typeof SAMPLE_SCENES,
 ) => SAMPLE_SCENES[name](createSceneContext(canvas, viewSize));
 
-/** Draws `picture` at full resolution, centered on the guide and exactly as wide. */
+/**
+ * Draws `picture` at full resolution, centered on the guide. A landscape picture fits inside
+ * the guide, and any other is exactly as wide.
+ */
 export const drawPicture = (
   canvas: HTMLCanvasElement,
   viewSize: Size,
@@ -49,9 +52,16 @@ export const drawPicture = (
     drawSingleLine(createSceneContext(canvas, viewSize), 'Choose a picture');
     return;
   }
-  const context = createSceneContext(canvas, viewSize, picture.width);
-  const width = SCENE_GUIDE_WIDTH;
+  const guideRect = computeGuideRect(viewSize);
+  const guideAspectRatio = guideRect.width / guideRect.height;
+  const isLandscape = picture.width > picture.height;
+  const guideWidthPx = isLandscape
+    ? Math.max(picture.width, picture.height * guideAspectRatio)
+    : picture.width;
+  const context = createSceneContext(canvas, viewSize, guideWidthPx);
+  const width = (SCENE_GUIDE_WIDTH * picture.width) / guideWidthPx;
   const height = (width * picture.height) / picture.width;
-  fillBackground(context, '#CFCBC2');
+  // With a light margin inside the guide, Tesseract thresholds a dim picture to solid black.
+  fillBackground(context, isLandscape ? '#808080' : '#CFCBC2');
   context.drawImage(picture, -width / 2, -height / 2, width, height);
 };
