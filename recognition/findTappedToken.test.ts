@@ -14,6 +14,7 @@ const readWithTap = (rowIndex, characterIndex) =>
     layOutLines(ROWS),
     getCharacterCenter(rowIndex, characterIndex),
     dictionary,
+    Infinity,
   );
 
 it.each([

@@ -8,7 +8,7 @@ import {readPage} from './readPage';
 
 const dictionary = loadDictionary();
 const readRows = (rows, tapPoint = null) =>
-  readPage(layOutLines(rows), tapPoint, dictionary);
+  readPage(layOutLines(rows), tapPoint, dictionary, Infinity);
 const getWords = chips => chips.map(chip => chip.word);
 const getSentenceText = ({text, chips}, word) =>
   findSentence(text, chips.find(chip => chip.word === word).span)?.text;
@@ -40,11 +40,13 @@ describe('readPage', () => {
   });
 
   it('returns an empty page for lines without words', () => {
-    expect(readPage([{words: []}], {x: 0, y: 0}, dictionary)).toEqual({
-      text: '',
-      chips: [],
-      tappedWord: null,
-    });
+    expect(readPage([{words: []}], {x: 0, y: 0}, dictionary, Infinity)).toEqual(
+      {
+        text: '',
+        chips: [],
+        tappedWord: null,
+      },
+    );
   });
 
   it('marks rare words', () => {
@@ -205,9 +207,9 @@ describe('readPage', () => {
       };
       const lines = layOutLines([...ROWS_OF_40_WORDS, 'pelican quince']);
 
-      expect(getWords(readPage(lines, null, uniformDictionary).chips)).toEqual(
-        FORTY_WORDS,
-      );
+      expect(
+        getWords(readPage(lines, null, uniformDictionary, Infinity).chips),
+      ).toEqual(FORTY_WORDS);
     });
   });
 
@@ -245,7 +247,7 @@ describe('readPage', () => {
           anyLines,
           fc.record({x: coordinate, y: coordinate}),
           (lines, tapPoint) =>
-            assertPage(readPage(lines, tapPoint, dictionary)),
+            assertPage(readPage(lines, tapPoint, dictionary, Infinity)),
         ),
         {seed: 1, numRuns: 200},
       );

@@ -10,7 +10,7 @@ export const readPage = (
   lines: RecognizedLine[],
   tapPoint: Point | null,
   dictionary: Dictionary,
-  imageWidth = Infinity,
+  imageWidth: number,
 ): PageText => {
   const page = composePage(lines, imageWidth, dictionary);
   const tokens = tokenizeText(page.text).filter(hasChipLength);

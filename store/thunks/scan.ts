@@ -53,6 +53,7 @@ const capturePageText = async (
     lines,
     focusPoint && convertToImagePoint(focusPoint, guideRect, image),
     dictionary,
+    image.width,
   );
 };
 
