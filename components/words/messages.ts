@@ -2,7 +2,7 @@ import {defineScopedMessages} from '../../helpers/messages';
 
 export const messages = defineScopedMessages('word', {
   speak: 'Speak {word}',
-  noVoice: 'No English voice is installed on this phone.',
+  noVoice: 'No English voice is installed.',
   star: 'Star {word}',
   unstar: 'Unstar {word}',
 });

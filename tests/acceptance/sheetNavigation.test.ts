@@ -175,7 +175,5 @@ it('shows a tooltip on the disabled speaker when no voice is installed', async (
   await pressButton('Speak fox');
 
   expect(queryButton('Speak fox')).toBeDisabled();
-  expect(
-    queryText('No English voice is installed on this phone.'),
-  ).toBeOnTheScreen();
+  expect(queryText('No English voice is installed.')).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ export const PagerView: FC<PagerViewProps> = ({
   // Scroll snapping would override each step of a mouse drag, so it is off until the drag settles.
   const handleMouseDown = ({currentTarget: pager}: UIEvent) => {
     const startOffset = pageIndex * pager.clientWidth;
-    const settleDrag = () => {
+    const finishDrag = () => {
       const distance = pager.scrollLeft - startOffset;
       const direction =
         Math.abs(distance) > PAGE_CHANGE_DISTANCE_PX ? Math.sign(distance) : 0;
@@ -29,7 +29,7 @@ export const PagerView: FC<PagerViewProps> = ({
       });
     };
     pager.classList.add('dragging');
-    window.addEventListener('mouseup', settleDrag, {once: true});
+    window.addEventListener('mouseup', finishDrag, {once: true});
   };
 
   const handleScrollEnd = ({currentTarget: pager}: UIEvent) => {
