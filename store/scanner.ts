@@ -4,7 +4,7 @@ import type {CameraFailure} from '../services/Camera';
 import {enterBackground} from './device';
 import {addModal, setCurrentTab, setRoot} from './navigation';
 
-interface ScanResult extends PageText {
+export interface ScanResult extends PageText {
   id: string;
   capturedAt: string;
 }
