@@ -9,8 +9,14 @@ export const PagerView: FC<PagerViewProps> = ({
   children,
 }) => {
   const pagerRef = useRef<HTMLDivElement>(null);
+  // The end of a programmatic scroll can arrive after the next change of `pageIndex`.
+  const isUserScrollRef = useRef(false);
+  const markUserScroll = () => {
+    isUserScrollRef.current = true;
+  };
 
   useEffect(() => {
+    isUserScrollRef.current = false;
     const pager = pagerRef.current;
     pager?.scrollTo({left: pageIndex * pager.clientWidth, behavior: 'smooth'});
   }, [pageIndex]);
@@ -38,7 +44,7 @@ export const PagerView: FC<PagerViewProps> = ({
     }
     pager.classList.remove('dragging');
     const visibleIndex = Math.round(pager.scrollLeft / pager.clientWidth);
-    if (visibleIndex !== pageIndex) {
+    if (isUserScrollRef.current && visibleIndex !== pageIndex) {
       onPageChange(visibleIndex);
     }
   };
@@ -47,6 +53,8 @@ export const PagerView: FC<PagerViewProps> = ({
     <div
       ref={pagerRef}
       className="pager"
+      onPointerDownCapture={markUserScroll}
+      onWheelCapture={markUserScroll}
       onMouseDown={handleMouseDown}
       onScrollEnd={handleScrollEnd}>
       {children.map((page, index) => (
