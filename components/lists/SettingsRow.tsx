@@ -10,7 +10,7 @@ import {Icon, type IconGlyph} from '../Icon';
 import {ThemedText} from '../ThemedText';
 
 // `children` wraps onto its own line if the label column would be narrower than this.
-const MIN_TEXT_WIDTH = 100;
+const MIN_TEXT_WIDTH = 94;
 
 interface Props
   extends
